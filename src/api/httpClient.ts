@@ -1,0 +1,8 @@
+import axios, {type AxiosInstance} from 'axios';
+
+/** A slower request counts as failed, and the screen falls back to saved data. */
+export const REQUEST_TIMEOUT_MS = 8_000;
+
+export function createHttpClient(baseUrl: string): AxiosInstance {
+  return axios.create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS});
+}
