@@ -43,7 +43,13 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react-native-a11y/all'],
   plugins: ['import'],
-  ignorePatterns: ['/android/', '/ios/', '/server/', '/playwright-report/'],
+  ignorePatterns: [
+    '/android/',
+    '/ios/',
+    '/server/',
+    '/playwright-report/',
+    'build/',
+  ],
   settings: {
     'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}},
   },

@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Stock Advisor</title>
+    <link rel="icon" href="../assets/logo.svg" />
+    <link rel="stylesheet" href="./preview.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash"><img src="../assets/logo.svg" alt="" /></div>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>
