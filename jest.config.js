@@ -5,10 +5,12 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@reduxjs',
   'd3-',
   'immer',
+  'p-limit',
   'react-native',
   'react-redux',
   'redux-remember',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 /** @type {import('jest').Config} */
