@@ -1,10 +1,12 @@
 //! Types and rules of the product. Nothing here performs I/O or reads the clock.
 
 pub mod asset;
+pub mod asset_name;
 pub mod calendar;
 pub mod candle;
 pub mod language;
 pub mod macro_data;
 pub mod movers;
 pub mod quote;
+pub mod search;
 pub mod symbol;
