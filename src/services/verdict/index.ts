@@ -1,0 +1,10 @@
+export {calculateVerdict} from './calculateVerdict';
+export {calculateSma} from './closeSeries';
+export * from './marketConditions';
+export * from './move';
+export * from './parseCash';
+export * from './positionSize';
+export * from './storedVerdict';
+export * from './thresholds';
+export * from './ticks';
+export type * from './types';
