@@ -1,0 +1,11 @@
+export * from './createAppStore';
+export * from './hooks';
+export type {KeyValueStorage} from './persistence/StorageDriver';
+export type {SavedQuote} from './quotesSlice';
+export * from './recentSearchesSlice';
+export type {RootState} from './rootReducer';
+export * from './selectors';
+export * from './settingsSlice';
+export type {StorageError} from './storageSlice';
+export * from './thunks';
+export * from './watchlistSlice';
