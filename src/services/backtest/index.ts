@@ -1,0 +1,4 @@
+export * from './chartSeries';
+export * from './runBacktest';
+export type * from './types';
+export * from './verdictDuration';

@@ -1,0 +1,5 @@
+export * from './assets';
+export * from './candles';
+export * from './macro';
+export * from './storage';
+export * from './verdicts';
