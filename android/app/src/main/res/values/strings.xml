@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">StockAdvisor</string>
+    <string name="app_name">Stock Advisor</string>
 </resources>

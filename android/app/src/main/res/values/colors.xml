@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#0c5a3c</color>
+</resources>
