@@ -1,9 +1,15 @@
 //! The Stock Advisor API server: market data, search and move explanations over public sources.
 
+pub mod application;
 pub mod clock;
+pub mod configuration;
+pub mod db;
 pub mod domain;
 pub mod error;
+pub mod jobs;
 pub mod providers;
+pub mod routes;
+pub mod services;
 
 #[cfg(test)]
 mod test_support;

@@ -108,6 +108,20 @@ impl DirectoryEntry {
         &self.asset.symbol
     }
 
+    pub fn is_valid(&self) -> bool {
+        let is_valid_name =
+            |name: &String| !name.trim().is_empty() && !name.contains(char::is_control);
+        is_valid_name(&self.asset.name)
+            && self
+                .asset
+                .name_ko
+                .iter()
+                .chain(&self.provider_code)
+                .all(is_valid_name)
+            && self.asset.market.exchange() == self.symbol().exchange()
+            && self.size_usd.is_finite()
+    }
+
     /// Returns this entry with each missing name, code or size taken from `other`.
     pub fn fill_missing_fields(mut self, other: &Self) -> Self {
         if !self.asset.has_english_name() && other.asset.has_english_name() {
@@ -120,4 +134,27 @@ impl DirectoryEntry {
         }
         self
     }
+}
+
+/// How an asset relates to the providers' full lists.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize)]
+#[serde(rename_all = "lowercase")]
+pub enum Listing {
+    Listed,
+    /// Found by a provider's search and never seen in a list, as US ETFs are.
+    Registered,
+    /// Once listed, and absent from the last complete refresh.
+    Removed,
+}
+
+impl fmt::Display for Listing {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        self.serialize(formatter)
+    }
+}
+
+#[derive(Clone, Debug, PartialEq)]
+pub struct DirectoryRecord {
+    pub entry: DirectoryEntry,
+    pub listing: Listing,
 }

@@ -25,7 +25,8 @@ pub enum MacroSeriesId {
 }
 
 /// A series of daily closes that belongs to no asset.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize)]
+#[serde(rename_all = "camelCase")]
 pub enum SeriesId {
     Benchmark(BenchmarkId),
     Macro(MacroSeriesId),

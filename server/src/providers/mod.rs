@@ -1,5 +1,42 @@
 //! Interfaces to upstream sources, and their adapters.
 
+pub mod chain;
 pub mod error;
 pub mod market_data;
 pub mod upstream;
+
+use std::sync::Arc;
+
+use self::chain::ProviderChain;
+use self::market_data::MarketDataProvider;
+use self::upstream::UpstreamOptions;
+use crate::clock::Clock;
+use crate::configuration::{Configuration, UpstreamConfiguration};
+
+/// Everything that the application fetches from. An entry point builds it and passes it in.
+pub struct Providers {
+    pub market_data: ProviderChain,
+    pub is_sample_data: bool,
+}
+
+impl Providers {
+    /// Builds the adapters of the real sources.
+    pub fn from_configuration(
+        configuration: &Configuration,
+        clock: Arc<dyn Clock>,
+    ) -> anyhow::Result<Self> {
+        let options = configuration.build_upstream_options(clock);
+        Ok(Self {
+            market_data: build_market_data_chain(&configuration.upstream, &options)?,
+            is_sample_data: false,
+        })
+    }
+}
+
+pub fn build_market_data_chain(
+    _upstream: &UpstreamConfiguration,
+    _options: &UpstreamOptions,
+) -> reqwest::Result<ProviderChain> {
+    let providers: Vec<Arc<dyn MarketDataProvider>> = Vec::new();
+    Ok(ProviderChain::new(providers))
+}

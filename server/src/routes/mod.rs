@@ -1,0 +1,51 @@
+//! HTTP handlers. Each parses its input, calls one service and returns JSON.
+
+pub mod parameters;
+mod status;
+
+use actix_web::App;
+use actix_web::web::{self, PathConfig, QueryConfig};
+use utoipa::OpenApi;
+use utoipa_actix_web::AppExt;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::error::{ApiError, ApiResult};
+
+#[derive(OpenApi)]
+#[openapi(info(
+    title = "Stock Advisor API",
+    description = "Prices, search and move explanations for Korean stocks, US stocks and coins. Anonymous and read-only."
+))]
+struct ApiDescription;
+
+fn register_handlers(routes: &mut ServiceConfig) {
+    routes.service(status::get_status);
+    routes.service(status::get_health);
+    routes.service(status::get_openapi_document);
+}
+
+pub fn configure_routes(routes: &mut web::ServiceConfig) {
+    routes
+        .app_data(
+            QueryConfig::default()
+                .error_handler(|error, _| ApiError::InvalidRequest(error.to_string()).into()),
+        )
+        .app_data(
+            PathConfig::default()
+                .error_handler(|error, _| ApiError::InvalidRequest(error.to_string()).into()),
+        )
+        .default_service(web::to(async || -> ApiResult<String> {
+            Err(ApiError::RouteNotFound)
+        }));
+    register_handlers(&mut ServiceConfig::new(routes));
+}
+
+pub fn build_openapi_document() -> utoipa::openapi::OpenApi {
+    let app = App::new()
+        .into_utoipa_app()
+        .openapi(ApiDescription::openapi())
+        .configure(register_handlers);
+    let (_, mut document) = app.split_for_parts();
+    document.info.license = None;
+    document
+}

@@ -1,0 +1,60 @@
+//! Caching, fallback and the composition of responses.
+
+pub mod cache;
+pub mod directory;
+pub mod status;
+
+use std::sync::Arc;
+
+use self::directory::DirectoryService;
+use self::status::StatusService;
+use crate::clock::Clock;
+use crate::configuration::Configuration;
+use crate::db::Database;
+use crate::domain::calendar::TradingCalendar;
+use crate::providers::Providers;
+use crate::providers::chain::ProviderChain;
+
+/// What most services need.
+#[derive(Clone)]
+pub struct ServiceDependencies {
+    pub clock: Arc<dyn Clock>,
+    pub calendar: Arc<TradingCalendar>,
+    pub database: Database,
+    pub providers: ProviderChain,
+}
+
+/// Handlers receive this as `Data<Services>`.
+pub struct Services {
+    pub dependencies: ServiceDependencies,
+    pub directory: Arc<DirectoryService>,
+    pub status: StatusService,
+}
+
+impl Services {
+    pub async fn build(
+        configuration: &Configuration,
+        providers: Providers,
+        clock: Arc<dyn Clock>,
+    ) -> anyhow::Result<Self> {
+        let database = Database::connect(
+            configuration.database_url.clone(),
+            configuration.timeouts.database,
+        )
+        .await?;
+        let status = StatusService::new(database.clone(), &providers);
+        let dependencies = ServiceDependencies {
+            clock,
+            calendar: configuration.calendar.clone(),
+            database,
+            providers: providers.market_data,
+        };
+        let directory = Arc::new(DirectoryService::new(dependencies.clone()));
+        directory.load_stored_changes().await?;
+        Ok(Self {
+            dependencies,
+            directory,
+            status,
+        })
+    }
+}
