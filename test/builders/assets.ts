@@ -65,3 +65,8 @@ export function buildQuote(overrides: Partial<Quote> = {}): Quote {
     ...overrides,
   };
 }
+
+/** Returns `count` distinct symbols: `S0`, `S1` and so on. */
+export function buildSymbols(count: number, prefix = 'S'): string[] {
+  return Array.from({length: count}, (_, index) => `${prefix}${index}`);
+}

@@ -35,27 +35,33 @@ const CURRENCY_AFFIXES: Record<Currency, RegExp> = {
   KRW: /^(?:₩|krw)|(?:₩|krw|won|원)$/g,
   USD: /^(?:(?:us)?\$|usd)|(?:\$|usd|dollars?|달러|불)$/g,
 };
-const ANY_CURRENCY = /[₩$€£¥원불엔]|krw|usd|won|dollar|달러|eur|유로|jpy/;
+const UNSUPPORTED_CURRENCY_AFFIX = /^[€£¥]|(?:[€£¥엔]|eur|jpy|유로)$/;
 
 const PLAIN_NUMBER = /^(?:\d+\.?\d*|\.\d+)$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(?:(?:,\d{3})+|(?: \d{3})+)(?:\.\d*)?$/;
 const DOT_GROUPED_NUMBER = /^[1-9]\d{0,2}\.\d{3}$/;
 const DIGITS_AND_SEPARATORS = /^[., ]*\d[\d., ]*$/;
 
-const KOREAN_DIGITS = '일이삼사오육칠팔구';
-const TEN_THOUSAND = 1e4;
-
-/** Largest first, so that the coefficient of a unit may contain smaller units, as in 2천만. */
-const UNITS: readonly {pattern: RegExp; multiplier: number}[] = [
-  {pattern: /조/, multiplier: 1e12},
-  {pattern: /(?:billion|bn?)$/, multiplier: 1e9},
-  {pattern: /억/, multiplier: 1e8},
-  {pattern: /(?:million|mil|m)$/, multiplier: 1e6},
-  {pattern: /만/, multiplier: TEN_THOUSAND},
-  {pattern: /천|(?:thousand|k)$/, multiplier: 1e3},
-  {pattern: /백/, multiplier: 100},
-  {pattern: /십/, multiplier: 10},
+const ENGLISH_UNITS = [
+  {suffix: / ?(?:k|thousand)$/, multiplier: 1e3},
+  {suffix: / ?(?:m|mil|million)$/, multiplier: 1e6},
+  {suffix: / ?(?:b|bn|billion)$/, multiplier: 1e9},
 ];
+
+/**
+ * Largest first, so that a coefficient may contain smaller units, as in 2천만. Speech
+ * omits the last unit (1억 5천, 3만 5), so a remainder under `minRemainder` is ambiguous.
+ */
+const KOREAN_UNITS = [
+  {name: '조', multiplier: 1e12, minRemainder: 1e4},
+  {name: '억', multiplier: 1e8, minRemainder: 1e4},
+  {name: '만', multiplier: 1e4, minRemainder: 10},
+  {name: '천', multiplier: 1e3, minRemainder: 10},
+  {name: '백', multiplier: 100, minRemainder: 1},
+  {name: '십', multiplier: 10, minRemainder: 1},
+];
+const KOREAN_DIGITS = '일이삼사오육칠팔구';
+const KOREAN_DIGIT = new RegExp(`[${KOREAN_DIGITS}]`, 'g');
 
 function parseDigits(text: string): NumberOrCause {
   if (DOT_GROUPED_NUMBER.test(text)) {
@@ -70,35 +76,54 @@ function parseDigits(text: string): NumberOrCause {
 }
 
 /** Parses `text` as coefficient × its largest unit + remainder, recursively. */
-function parseNumber(text: string): NumberOrCause {
-  const unit = UNITS.find(({pattern}) => pattern.test(text));
+function parseKoreanNumber(text: string): NumberOrCause {
+  const unit = KOREAN_UNITS.find(({name}) => text.includes(name));
   if (!unit) {
     return parseDigits(text);
   }
-  const [before = '', after = '', ...extraParts] = text
-    .split(unit.pattern)
+  const [before, after, ...extraParts] = text
+    .split(unit.name)
     .map(part => part.trim());
-  // Korean omits a coefficient of one (만원); English does not.
-  const isCoefficientMissing = before === '' && /[a-z]/.test(text);
-  if (extraParts.length > 0 || isCoefficientMissing) {
+  if (extraParts.length > 0) {
     return 'not_a_number';
   }
-
-  const coefficient = before === '' ? 1 : parseNumber(before);
+  const coefficient = before ? parseKoreanNumber(before) : 1;
   if (typeof coefficient === 'string') {
     return coefficient;
   }
-  const remainder = after === '' ? 0 : parseNumber(after);
+  if (!after) {
+    return coefficient * unit.multiplier;
+  }
+  const remainder = parseKoreanNumber(after);
   if (typeof remainder === 'string') {
     return remainder;
   }
-  // Speech drops the next unit after 억 or 조, so a small remainder has two readings.
-  const isUnitDropped =
-    unit.multiplier > TEN_THOUSAND && remainder > 0 && remainder < TEN_THOUSAND;
-  if (isUnitDropped || remainder >= unit.multiplier) {
+  if (remainder < unit.minRemainder || remainder >= unit.multiplier) {
     return 'ambiguous_unit';
   }
   return coefficient * unit.multiplier + remainder;
+}
+
+function parseNumber(text: string): NumberOrCause {
+  const unit = ENGLISH_UNITS.find(({suffix}) => suffix.test(text));
+  if (!unit) {
+    return parseKoreanNumber(
+      text.replace(KOREAN_DIGIT, digit =>
+        String(KOREAN_DIGITS.indexOf(digit) + 1),
+      ),
+    );
+  }
+  const coefficient = parseDigits(text.replace(unit.suffix, ''));
+  return typeof coefficient === 'string'
+    ? coefficient
+    : coefficient * unit.multiplier;
+}
+
+function hasOtherCurrency(text: string, currency: Currency): boolean {
+  const otherAffixes = CURRENCY_AFFIXES[currency === 'KRW' ? 'USD' : 'KRW'];
+  return (
+    text.search(otherAffixes) >= 0 || UNSUPPORTED_CURRENCY_AFFIX.test(text)
+  );
 }
 
 function parseAmount(text: string, currency: Currency): NumberOrCause {
@@ -109,14 +134,10 @@ function parseAmount(text: string, currency: Currency): NumberOrCause {
   if (/^[-−–]/.test(numberText)) {
     return 'not_positive';
   }
-  if (ANY_CURRENCY.test(numberText)) {
+  if (hasOtherCurrency(numberText, currency)) {
     return 'currency_mismatch';
   }
-  const value = parseNumber(
-    numberText.replace(new RegExp(`[${KOREAN_DIGITS}]`, 'g'), digit =>
-      String(KOREAN_DIGITS.indexOf(digit) + 1),
-    ),
-  );
+  const value = parseNumber(numberText);
   if (typeof value === 'string') {
     return value;
   }
