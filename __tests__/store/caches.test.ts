@@ -5,6 +5,7 @@ import {
   selectQuote,
   selectSavedQuote,
   selectStoredVerdict,
+  selectWatchlistCurrentAt,
   type AppStore,
 } from '../../src/store';
 import {updateCache} from '../../src/store/boundedCache';
@@ -132,6 +133,44 @@ describe('quote cache', () => {
 
     expect(store.getState().quotes).toHaveLength(150);
     expect(selectQuote(store.getState(), 'AAPL')).toBeDefined();
+  });
+});
+
+describe("the time of the watchlist's prices", () => {
+  const OLD_TIME = '2027-01-07T21:00:00Z';
+
+  beforeEach(() => {
+    store.dispatch(addFavorite(buildAsset()));
+    store.dispatch(addFavorite(buildAsset({symbol: 'KO'})));
+  });
+
+  test('is null without quotes', () => {
+    expect(selectWatchlistCurrentAt(store.getState())).toBeNull();
+  });
+
+  test('is the time of its oldest stale quote', () => {
+    store.dispatch(
+      saveQuotes([
+        buildQuote(),
+        buildQuote({symbol: 'KO', asOf: OLD_TIME, isStale: true}),
+      ]),
+    );
+
+    expect(selectWatchlistCurrentAt(store.getState())).toBe(OLD_TIME);
+  });
+
+  test.each([
+    ['a fresh closing price', {symbol: 'KO'}],
+    ['a halted favorite', {symbol: 'KO', isStale: true, status: 'halted'}],
+    ['an asset that is not a favorite', {symbol: 'TSLA', isStale: true}],
+  ] as const)('is the time saved despite the age of %s', (_name, overrides) => {
+    store.dispatch(
+      saveQuotes([buildQuote(), buildQuote({...overrides, asOf: OLD_TIME})]),
+    );
+
+    expect(selectWatchlistCurrentAt(store.getState())).toBe(
+      '2027-01-08T15:42:00.000Z',
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 export * from './createAppStore';
 export * from './hooks';
 export type {KeyValueStorage} from './persistence/StorageDriver';
-export type {SavedQuote} from './quotesSlice';
+export {getQuoteCurrentAt, type SavedQuote} from './quotesSlice';
 export * from './recentSearchesSlice';
 export type {RootState} from './rootReducer';
 export * from './selectors';

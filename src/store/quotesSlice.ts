@@ -13,6 +13,11 @@ export interface SavedQuote {
   savedAt: string;
 }
 
+/** Returns when the saved price was last known to be current (RFC 3339). */
+export function getQuoteCurrentAt({quote, savedAt}: SavedQuote): string {
+  return quote.isStale ? quote.asOf : savedAt;
+}
+
 const initialState: SavedQuote[] = [];
 
 /** The last quote of each symbol, for use offline. */

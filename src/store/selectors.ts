@@ -3,7 +3,7 @@ import {shallowEqual} from 'react-redux';
 import type {Quote} from '../api/types';
 import type {StoredVerdict} from '../services/verdict';
 import {findCacheEntry} from './boundedCache';
-import type {SavedQuote} from './quotesSlice';
+import {getQuoteCurrentAt, type SavedQuote} from './quotesSlice';
 import type {RecentSearch} from './recentSearchesSlice';
 import type {RootState} from './rootReducer';
 import type {Settings} from './settingsSlice';
@@ -47,6 +47,18 @@ export function selectQuote(
   symbol: string,
 ): Quote | undefined {
   return selectSavedQuote(state, symbol)?.quote;
+}
+
+/** The oldest `getQuoteCurrentAt` among the favorites that still trade, or null when none has a quote. */
+export function selectWatchlistCurrentAt(state: RootState): string | null {
+  const timestamps = state.quotes
+    .filter(
+      ({quote}) =>
+        quote.status === 'active' && selectIsFavorite(state, quote.symbol),
+    )
+    .map(getQuoteCurrentAt)
+    .sort((left, right) => Date.parse(left) - Date.parse(right));
+  return timestamps[0] ?? null;
 }
 
 /** The result may be expired; see `isVerdictExpired`. */

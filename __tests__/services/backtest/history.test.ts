@@ -10,14 +10,12 @@ const lastIndex = liveBuy.closes.length - 1;
 
 /** Rates the last days of `liveBuy`'s closes; the last decision is for the trading date. */
 function buildRatings(decisions: DailyRating['decision'][]): DailyRating[] {
-  return liveBuy.closes
-    .slice(-decisions.length)
-    .map(({date}, index) => ({
-      date,
-      decision: decisions[index] ?? null,
-      sma50: 1,
-      outcomePct: null,
-    }));
+  return liveBuy.closes.slice(-decisions.length).map(({date}, index) => ({
+    date,
+    decision: decisions[index] ?? null,
+    sma50: 1,
+    outcomePct: null,
+  }));
 }
 
 describe('chart series', () => {
