@@ -4,6 +4,7 @@ use std::net::SocketAddr;
 use std::sync::Arc;
 
 use actix_web::dev::Server;
+use actix_web::middleware::from_fn;
 use actix_web::web::Data;
 use actix_web::{App, HttpServer};
 use anyhow::Context;
@@ -12,9 +13,11 @@ use chrono::Datelike;
 use crate::clock::Clock;
 use crate::configuration::Configuration;
 use crate::jobs::JobRunner;
+use crate::middleware::{RequestMiddleware, build_json_configuration};
 use crate::providers::Providers;
 use crate::routes::configure_routes;
 use crate::services::Services;
+use crate::telemetry::build_metrics_server;
 
 /// After SIGTERM, requests in flight get this long. It exceeds the slowest route's deadline.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
@@ -24,6 +27,7 @@ pub struct Application {
     pub jobs: JobRunner,
     /// Serves requests once it is awaited.
     pub server: Server,
+    metrics_server: Option<Server>,
 }
 
 impl Application {
@@ -43,9 +47,21 @@ impl Application {
         let services = Arc::new(Services::build(&configuration, providers, clock).await?);
         let jobs = JobRunner::new(services.clone());
         let timeouts = configuration.timeouts;
+        let operations = &configuration.operations;
+        let (metrics, metrics_server) = operations
+            .metrics_address
+            .map(build_metrics_server)
+            .transpose()?
+            .unzip();
+        let middleware = Arc::new(RequestMiddleware::new(operations, metrics));
 
         let server = HttpServer::new(move || {
+            let middleware = middleware.clone();
             App::new()
+                .wrap(from_fn(move |request, next| {
+                    middleware.clone().handle_request(request, next)
+                }))
+                .app_data(build_json_configuration())
                 .app_data(Data::from(services.clone()))
                 .app_data(timeouts)
                 .configure(configure_routes)
@@ -62,6 +78,7 @@ impl Application {
             address: server.addrs()[0],
             jobs,
             server: server.run(),
+            metrics_server,
         })
     }
 
@@ -69,6 +86,9 @@ impl Application {
     pub async fn run(self) -> std::io::Result<()> {
         tracing::info!(address = %self.address, "listening");
         let _schedules = self.jobs.spawn_schedules();
+        if let Some(metrics_server) = self.metrics_server {
+            tokio::spawn(metrics_server);
+        }
         self.server.await
     }
 }

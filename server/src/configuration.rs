@@ -1,5 +1,8 @@
 //! Settings from environment variables, validated once at start.
 
+mod explainer;
+mod operations;
+
 use std::collections::HashMap;
 use std::fmt::Display;
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
@@ -12,6 +15,8 @@ use std::time::Duration;
 use secrecy::SecretString;
 use url::Url;
 
+pub use self::explainer::{ModelConfiguration, ModelEndpoint, SourceConfiguration};
+pub use self::operations::OperationsConfiguration;
 use crate::clock::Clock;
 use crate::domain::calendar::TradingCalendar;
 use crate::providers::upstream::UpstreamOptions;
@@ -143,6 +148,9 @@ pub struct Configuration {
     pub bind_address: SocketAddr,
     pub calendar: Arc<TradingCalendar>,
     pub upstream: UpstreamConfiguration,
+    pub sources: SourceConfiguration,
+    pub model: ModelConfiguration,
+    pub operations: OperationsConfiguration,
     pub timeouts: Timeouts,
 }
 
@@ -155,6 +163,9 @@ impl Configuration {
                 .unwrap_or(DEFAULT_BIND_ADDRESS),
             calendar: Arc::new(load_calendar(environment)?),
             upstream: UpstreamConfiguration::load(environment)?,
+            sources: SourceConfiguration::load(environment)?,
+            model: ModelConfiguration::load(environment)?,
+            operations: OperationsConfiguration::load(environment)?,
             timeouts: Timeouts::default(),
         })
     }

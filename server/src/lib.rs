@@ -7,9 +7,11 @@ pub mod db;
 pub mod domain;
 pub mod error;
 pub mod jobs;
+pub mod middleware;
 pub mod providers;
 pub mod routes;
 pub mod services;
+pub mod telemetry;
 
 #[cfg(test)]
 mod test_support;

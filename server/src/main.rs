@@ -5,6 +5,7 @@ use stock_advisor_server::clock::SystemClock;
 use stock_advisor_server::configuration::{Configuration, Environment};
 use stock_advisor_server::providers::Providers;
 use stock_advisor_server::routes::build_openapi_document;
+use stock_advisor_server::telemetry::initialize_logging;
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
@@ -21,8 +22,9 @@ async fn main() -> anyhow::Result<()> {
 }
 
 async fn run_server() -> anyhow::Result<()> {
-    tracing_subscriber::fmt().json().init();
-    let configuration = Configuration::load(&Environment::from_process())?;
+    let environment = Environment::from_process();
+    initialize_logging(&environment)?;
+    let configuration = Configuration::load(&environment)?;
     let clock = Arc::new(SystemClock);
     let providers = Providers::from_configuration(&configuration, clock.clone())?;
     Ok(Application::build(configuration, providers, clock)

@@ -3,6 +3,7 @@
 pub mod assets;
 pub mod cache_entries;
 pub mod job_runs;
+pub mod model_call_counts;
 pub mod schema;
 
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};

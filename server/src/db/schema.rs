@@ -26,3 +26,10 @@ diesel::table! {
         succeeded_at -> Timestamptz,
     }
 }
+
+diesel::table! {
+    model_call_counts (date) {
+        date -> Date,
+        call_count -> Int8,
+    }
+}

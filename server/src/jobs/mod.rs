@@ -1,6 +1,8 @@
 //! Background jobs.
 
+mod code_maps;
 mod directory;
+mod model_call_counts;
 mod prune;
 mod runner;
 
@@ -31,6 +33,8 @@ fn list_jobs() -> Vec<Arc<dyn Job>> {
     vec![
         Arc::new(directory::RefreshDirectory),
         Arc::new(directory::SynchronizeDirectory),
+        Arc::new(code_maps::RefreshCodeMaps),
+        Arc::new(model_call_counts::PruneModelCallCounts),
         Arc::new(prune::PruneCache),
     ]
 }

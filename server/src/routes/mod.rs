@@ -1,6 +1,7 @@
 //! HTTP handlers. Each parses its input, calls one service and returns JSON.
 
 pub mod parameters;
+mod sources;
 mod status;
 
 use actix_web::App;
@@ -19,6 +20,7 @@ use crate::error::{ApiError, ApiResult};
 struct ApiDescription;
 
 fn register_handlers(routes: &mut ServiceConfig) {
+    routes.service(sources::get_sources);
     routes.service(status::get_status);
     routes.service(status::get_health);
     routes.service(status::get_openapi_document);

@@ -2,11 +2,13 @@
 
 pub mod cache;
 pub mod directory;
+pub mod sources;
 pub mod status;
 
 use std::sync::Arc;
 
 use self::directory::DirectoryService;
+use self::sources::SourceService;
 use self::status::StatusService;
 use crate::clock::Clock;
 use crate::configuration::Configuration;
@@ -28,6 +30,7 @@ pub struct ServiceDependencies {
 pub struct Services {
     pub dependencies: ServiceDependencies,
     pub directory: Arc<DirectoryService>,
+    pub sources: Arc<SourceService>,
     pub status: StatusService,
 }
 
@@ -51,9 +54,15 @@ impl Services {
         };
         let directory = Arc::new(DirectoryService::new(dependencies.clone()));
         directory.load_stored_changes().await?;
+        let sources = Arc::new(SourceService::new(
+            dependencies.clone(),
+            directory.clone(),
+            providers.sources,
+        ));
         Ok(Self {
             dependencies,
             directory,
+            sources,
             status,
         })
     }

@@ -33,7 +33,9 @@ impl StatusService {
             providers: providers
                 .market_data
                 .iter()
-                .map(|provider| provider.name().to_owned())
+                .map(|provider| provider.name())
+                .chain(providers.sources.iter().map(|provider| provider.name()))
+                .map(str::to_owned)
                 .collect(),
             is_sample_data: providers.is_sample_data,
         };

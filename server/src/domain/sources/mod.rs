@@ -12,7 +12,7 @@ use utoipa::ToSchema;
 
 pub use filing::Filing;
 pub use relevance::get_issuer_name;
-pub use selection::{calculate_window_start, select_sources};
+pub use selection::{SourceSelector, calculate_window_start};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "lowercase")]

@@ -37,52 +37,90 @@ pub fn calculate_window_start(
         })
 }
 
-/// Returns up to 8 sources about `asset` published between `window_start` and `now`, newest first.
-pub fn select_sources<'a>(
-    items: impl IntoIterator<Item = &'a FeedItem>,
-    asset: &Asset,
-    language: Language,
+/// Selects what was published about one asset between `window_start` and `now`.
+pub struct SourceSelector<'a> {
+    asset: &'a Asset,
+    name_matcher: NameMatcher,
     window_start: DateTime<Utc>,
     now: DateTime<Utc>,
-) -> Vec<Source> {
-    let name_matcher = NameMatcher::new(asset);
-    let mut items: Vec<&FeedItem> = items
-        .into_iter()
-        .filter(|item| {
-            item.published_at > window_start && item.published_at <= now + MAX_CLOCK_SKEW
-        })
-        .filter(|item| match &item.content {
-            FeedContent::Article { headline, lead } => {
-                name_matcher.is_match(headline) || name_matcher.is_match(lead)
+}
+
+impl<'a> SourceSelector<'a> {
+    pub fn new(asset: &'a Asset, window_start: DateTime<Utc>, now: DateTime<Utc>) -> Self {
+        Self {
+            asset,
+            name_matcher: NameMatcher::new(asset),
+            window_start,
+            now,
+        }
+    }
+
+    /// Returns up to 8 sources, newest first.
+    pub fn select_sources<'b>(
+        &self,
+        items: impl IntoIterator<Item = &'b FeedItem>,
+        language: Language,
+    ) -> Vec<Source> {
+        self.select_rows(items, language)
+            .into_iter()
+            .map(|(_, source)| source)
+            .collect()
+    }
+
+    /// Returns the items that [`Self::select_sources`] would show.
+    pub fn select_items(&self, items: &[FeedItem]) -> Vec<FeedItem> {
+        self.select_rows(items, Language::default())
+            .into_iter()
+            .map(|(item, _)| item.clone())
+            .collect()
+    }
+
+    fn select_rows<'b>(
+        &self,
+        items: impl IntoIterator<Item = &'b FeedItem>,
+        language: Language,
+    ) -> Vec<(&'b FeedItem, Source)> {
+        let mut items: Vec<&FeedItem> = items
+            .into_iter()
+            .filter(|item| self.is_relevant(item))
+            .collect();
+        items.sort_by_key(|item| (is_routine_filing(item), Reverse(item.published_at)));
+
+        let issuer_name = get_issuer_name(self.asset, language);
+        let (mut seen_urls, mut seen_titles) = (HashSet::new(), HashSet::new());
+        let (mut disclosures, news): (Vec<_>, Vec<_>) = items
+            .into_iter()
+            .filter_map(|item| Some((item, build_source(item, issuer_name, language)?)))
+            .filter(|(item, source)| {
+                // Two filings with one title are different documents, unless they are routine.
+                let needs_unique_title = source.kind == SourceKind::News || is_routine_filing(item);
+                seen_urls.insert(source.url.clone())
+                    && (!needs_unique_title || seen_titles.insert(normalize_title(&source.title)))
+            })
+            .partition(|(_, source)| source.kind == SourceKind::Disclosure);
+
+        disclosures
+            .truncate(RESERVED_DISCLOSURE_COUNT.max(MAX_SOURCE_COUNT.saturating_sub(news.len())));
+        let mut rows: Vec<_> = disclosures
+            .into_iter()
+            .chain(news)
+            .take(MAX_SOURCE_COUNT)
+            .collect();
+        rows.sort_by_key(|(item, _)| Reverse(item.published_at));
+        rows
+    }
+
+    fn is_relevant(&self, item: &FeedItem) -> bool {
+        let is_recent =
+            item.published_at > self.window_start && item.published_at <= self.now + MAX_CLOCK_SKEW;
+        is_recent
+            && match &item.content {
+                FeedContent::Article { headline, lead } => {
+                    self.name_matcher.is_match(headline) || self.name_matcher.is_match(lead)
+                }
+                FeedContent::Filing(_) => true,
             }
-            FeedContent::Filing(_) => true,
-        })
-        .collect();
-    items.sort_by_key(|item| (is_routine_filing(item), Reverse(item.published_at)));
-
-    let issuer_name = get_issuer_name(asset, language);
-    let (mut seen_urls, mut seen_titles) = (HashSet::new(), HashSet::new());
-    let (mut disclosures, news): (Vec<Source>, Vec<Source>) = items
-        .into_iter()
-        .filter_map(|item| {
-            let source = build_source(item, issuer_name, language)?;
-            // Two filings with one title are different documents, unless they are routine.
-            let has_unique_title = source.kind == SourceKind::News || is_routine_filing(item);
-            let is_new = seen_urls.insert(source.url.clone())
-                && (!has_unique_title || seen_titles.insert(normalize_title(&source.title)));
-            is_new.then_some(source)
-        })
-        .partition(|source| source.kind == SourceKind::Disclosure);
-
-    disclosures
-        .truncate(RESERVED_DISCLOSURE_COUNT.max(MAX_SOURCE_COUNT.saturating_sub(news.len())));
-    let mut sources: Vec<Source> = disclosures
-        .into_iter()
-        .chain(news)
-        .take(MAX_SOURCE_COUNT)
-        .collect();
-    sources.sort_by_key(|source| Reverse(source.published_at));
-    sources
+    }
 }
 
 fn is_routine_filing(item: &FeedItem) -> bool {

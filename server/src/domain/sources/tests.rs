@@ -60,13 +60,8 @@ fn build_filings(report_name: &str, ages_minutes: std::ops::Range<i64>) -> Vec<F
 
 fn select_nvidia_sources(items: &[FeedItem]) -> Vec<Source> {
     let now = parse_time(NOW);
-    select_sources(
-        items,
-        &build_nvidia(),
-        Language::En,
-        now - TimeDelta::days(2),
-        now,
-    )
+    SourceSelector::new(&build_nvidia(), now - TimeDelta::days(2), now)
+        .select_sources(items, Language::En)
 }
 
 fn select_titles(items: &[FeedItem]) -> Vec<String> {
