@@ -3,6 +3,7 @@
 mod code_maps;
 mod directory;
 mod model_call_counts;
+mod english_names;
 mod prune;
 mod runner;
 
@@ -35,6 +36,7 @@ fn list_jobs() -> Vec<Arc<dyn Job>> {
         Arc::new(directory::SynchronizeDirectory),
         Arc::new(code_maps::RefreshCodeMaps),
         Arc::new(model_call_counts::PruneModelCallCounts),
+        Arc::new(english_names::FetchEnglishNames),
         Arc::new(prune::PruneCache),
     ]
 }

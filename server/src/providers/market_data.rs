@@ -86,6 +86,15 @@ pub trait MarketDataProvider: Send + Sync {
         Err(ProviderError::Unsupported)
     }
 
+    /// Returns those of `entries` for which the provider has an English name, with that name.
+    async fn fetch_english_names(
+        &self,
+        _entries: &[DirectoryEntry],
+        _context: FetchContext,
+    ) -> ProviderResult<Vec<DirectoryEntry>> {
+        Err(ProviderError::Unsupported)
+    }
+
     /// Looks up a symbol that the directory lacks. `None` means that the provider does not know it.
     async fn find_asset(
         &self,

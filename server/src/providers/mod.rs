@@ -6,6 +6,7 @@ pub mod language_model;
 pub mod market_data;
 pub mod sources;
 pub mod upstream;
+pub mod yahoo;
 
 use std::sync::Arc;
 
