@@ -2,8 +2,8 @@
 
 mod code_maps;
 mod directory;
-mod model_call_counts;
 mod english_names;
+mod model_call_counts;
 mod prune;
 mod runner;
 

@@ -1,6 +1,7 @@
 //! HTTP handlers. Each parses its input, calls one service and returns JSON.
 
 pub mod parameters;
+mod search;
 mod sources;
 mod status;
 
@@ -21,6 +22,7 @@ struct ApiDescription;
 
 fn register_handlers(routes: &mut ServiceConfig) {
     routes.service(sources::get_sources);
+    routes.service(search::search_assets);
     routes.service(status::get_status);
     routes.service(status::get_health);
     routes.service(status::get_openapi_document);

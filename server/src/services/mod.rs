@@ -2,12 +2,14 @@
 
 pub mod cache;
 pub mod directory;
+pub mod search;
 pub mod sources;
 pub mod status;
 
 use std::sync::Arc;
 
 use self::directory::DirectoryService;
+use self::search::SearchService;
 use self::sources::SourceService;
 use self::status::StatusService;
 use crate::clock::Clock;
@@ -31,6 +33,7 @@ pub struct Services {
     pub dependencies: ServiceDependencies,
     pub directory: Arc<DirectoryService>,
     pub sources: Arc<SourceService>,
+    pub search: SearchService,
     pub status: StatusService,
 }
 
@@ -59,9 +62,11 @@ impl Services {
             directory.clone(),
             providers.sources,
         ));
+        let search = SearchService::start(dependencies.clone(), directory.clone()).await?;
         Ok(Self {
             dependencies,
             directory,
+            search,
             sources,
             status,
         })

@@ -2,6 +2,7 @@
 
 mod asset_keys;
 mod key_table;
+mod lookup_policy;
 mod normalization;
 mod query;
 mod ranking;
@@ -15,13 +16,14 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use self::asset_keys::AssetKeys;
+pub use self::lookup_policy::{LookupPolicy, choose_lookup_policy};
 pub use self::query::{InvalidSearchQuery, SearchQuery};
 pub use self::ranking::MatchKind;
 use self::ranking::{BestMatches, RankedEntry, rank_by_size};
 use super::asset::{Asset, Currency, DirectoryEntry};
 use super::language::Language;
 
-pub const MAX_MATCH_COUNT: usize = 10;
+const MAX_MATCH_COUNT: usize = 10;
 const MAX_SUGGESTION_COUNT: usize = 5;
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -30,6 +32,21 @@ pub struct SearchResponse {
     pub assets: Vec<Asset>,
     /// Up to 5 assets with a similar spelling. Empty when `assets` has a match.
     pub suggestions: Vec<Asset>,
+}
+
+impl SearchResponse {
+    pub fn is_empty(&self) -> bool {
+        self.assets.is_empty() && self.suggestions.is_empty()
+    }
+
+    /// Appends each of `assets` that is not yet suggested, up to the limit.
+    pub fn add_suggestions<'a>(&mut self, assets: impl IntoIterator<Item = &'a Asset>) {
+        for asset in assets {
+            if self.suggestions.len() < MAX_SUGGESTION_COUNT && !self.suggestions.contains(asset) {
+                self.suggestions.push(asset.clone());
+            }
+        }
+    }
 }
 
 #[derive(Clone, Copy, Debug)]
@@ -51,6 +68,10 @@ impl SearchIndex {
         let entries = rank_by_size(entries);
         let keys = AssetKeys::new(entries.iter().map(|ranked| &ranked.entry.asset));
         Self { entries, keys }
+    }
+
+    pub fn is_empty(&self) -> bool {
+        self.entries.is_empty()
     }
 
     /// Returns up to 10 matches by kind, then by size. Of a coin's two pairs, the one in the
@@ -91,9 +112,25 @@ impl SearchIndex {
         matches
     }
 
-    /// Returns up to 5 assets for a query without matches: near spellings of the whole query, or
-    /// else the results of its first word ("tesla stock").
-    pub fn find_suggestions(&self, query: &SearchQuery, language: Language) -> Vec<&Asset> {
+    /// Returns the assets of `matches`, or suggestions for `query` when there are none.
+    pub fn build_response(
+        &self,
+        matches: &[SearchMatch],
+        query: &SearchQuery,
+        language: Language,
+    ) -> SearchResponse {
+        let mut response = SearchResponse {
+            assets: matches.iter().map(|found| found.asset.clone()).collect(),
+            suggestions: Vec::new(),
+        };
+        if matches.is_empty() {
+            response.add_suggestions(self.find_suggestions(query, language));
+        }
+        response
+    }
+
+    /// Returns near spellings of the whole query, or else the results of its first word ("tesla stock").
+    fn find_suggestions(&self, query: &SearchQuery, language: Language) -> Vec<&Asset> {
         let mut suggestions = self.find_similar_assets(query);
         if suggestions.is_empty()
             && let Some((first_word, _)) = query.text().split_once(char::is_whitespace)
@@ -105,7 +142,6 @@ impl SearchIndex {
                 suggestions = self.find_similar_assets(&first_word);
             }
         }
-        suggestions.truncate(MAX_SUGGESTION_COUNT);
         suggestions
     }
 

@@ -6,9 +6,9 @@ const MAX_QUERY_CHARACTER_COUNT: usize = 100;
 
 #[derive(Debug, PartialEq, thiserror::Error)]
 pub enum InvalidSearchQuery {
-    #[error("invalid q \"\": expected at least 1 character")]
+    #[error("invalid parameter q: blank, expected at least 1 character")]
     Empty,
-    #[error("invalid q of {0} characters: expected at most {MAX_QUERY_CHARACTER_COUNT}")]
+    #[error("invalid parameter q: {0} characters, expected at most {MAX_QUERY_CHARACTER_COUNT}")]
     TooLong(usize),
 }
 

@@ -1,6 +1,6 @@
 //! Finds the search keys within a small edit distance of a misspelled query.
 
-use std::collections::{BTreeMap, HashSet};
+use std::collections::BTreeMap;
 
 /// The shortest key that is corrected: below it, one edit reaches many unrelated keys.
 const MIN_CORRECTED_LENGTH: usize = 4;
@@ -28,7 +28,7 @@ impl SpellingIndex {
         });
     }
 
-    /// Returns the index of each asset with a term near `query_key`, by edit distance, then index.
+    /// Returns the asset index of each term near `query_key`, by edit distance and then by index.
     pub fn find_similar(&self, query_key: &str) -> Vec<usize> {
         let length = query_key.chars().count();
         let max_distance = match length {
@@ -52,11 +52,7 @@ impl SpellingIndex {
             .filter(|(distance, _)| *distance <= max_distance)
             .collect();
         matches.sort_unstable();
-        let mut seen_indexes = HashSet::new();
-        let asset_indexes = matches.into_iter().map(|(_, asset_index)| asset_index);
-        asset_indexes
-            .filter(|asset_index| seen_indexes.insert(*asset_index))
-            .collect()
+        matches.into_iter().map(|(_, index)| index).collect()
     }
 }
 

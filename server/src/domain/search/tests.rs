@@ -55,11 +55,9 @@ fn search_symbols(text: &str) -> Vec<String> {
 }
 
 fn suggest_symbols(text: &str) -> Vec<String> {
-    let assets = INDEX.find_suggestions(&SearchQuery::parse(text).unwrap(), Language::En);
-    assets
-        .iter()
-        .map(|asset| asset.symbol.to_string())
-        .collect()
+    let response = INDEX.build_response(&[], &SearchQuery::parse(text).unwrap(), Language::En);
+    let suggestions = response.suggestions.iter();
+    suggestions.map(|asset| asset.symbol.to_string()).collect()
 }
 
 fn assert_first_match(texts: &[&str], expected: &str) {
