@@ -83,14 +83,6 @@ export function formatMonth(date: string, language: Language): string {
   return formatInZone(new Date(date), 'month', language, 'UTC');
 }
 
-/** Formats an RFC 3339 `timestamp` in the device's zone: `10:42 AM`, `오전 10:42`. */
-export function formatDeviceTime(
-  timestamp: string,
-  language: Language,
-): string {
-  return formatTimeInZone(new Date(timestamp), language);
-}
-
 /** Formats an RFC 3339 `timestamp` in the exchange's zone: `10:42 AM ET`. A coin's has no zone label. */
 export function formatQuoteTime(
   timestamp: string,

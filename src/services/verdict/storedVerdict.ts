@@ -76,3 +76,8 @@ export function isVerdictExpired(
 ): boolean {
   return storedVerdict.isStale || now >= Date.parse(storedVerdict.expiresAt);
 }
+
+/** Returns when the price of `storedVerdict` was last known to be current, in RFC 3339. */
+export function getVerdictCurrentAt({quote, createdAt}: StoredVerdict): string {
+  return quote.isStale ? quote.asOf : createdAt;
+}
