@@ -4,5 +4,11 @@ import axios, {type AxiosInstance} from 'axios';
 export const REQUEST_TIMEOUT_MS = 8_000;
 
 export function createHttpClient(baseUrl: string): AxiosInstance {
-  return axios.create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS});
+  return axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // By default, axios returns a body that is not JSON, such as a captive portal's page, as a string.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false, clarifyTimeoutError: true},
+  });
 }

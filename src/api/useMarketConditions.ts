@@ -1,0 +1,41 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {useServices} from '../contexts/ServicesContext';
+import {
+  evaluateMacro,
+  evaluateRegime,
+  type Macro,
+  type Regime,
+} from '../services/verdict';
+import {getUtcDate} from '../utils/calendarDate';
+import type {FailureKind} from './failure';
+import {buildMacroQuery} from './macroQuery';
+import useFailure from './useFailure';
+
+type MarketConditions = {
+  /** Null while loading, and when a series is missing or outdated. */
+  regime: Regime | null;
+  macro: Macro | null;
+  failure: FailureKind | null;
+  isPending: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+};
+
+/** Evaluates today's regime and macro inputs. The request also prefetches them for the next verdict. */
+export function useMarketConditions(): MarketConditions {
+  const {httpClient} = useServices();
+  const {data, dataUpdatedAt, error, isPending, isFetching, refetch} = useQuery(
+    buildMacroQuery(httpClient),
+  );
+  const today = getUtcDate(dataUpdatedAt);
+
+  return {
+    regime: data ? evaluateRegime(data.benchmarks, today) : null,
+    macro: data ? evaluateMacro(data.macroPoints, today) : null,
+    failure: useFailure(error, data?.isStale),
+    isPending,
+    isFetching,
+    refetch,
+  };
+}

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {FailureKind} from '../api/failure';
+import useLanguage from '../hooks/useLanguage';
+import useNow from '../hooks/useNow';
+import {formatAge} from '../utils/formatDate';
+import Banner from './Banner';
+
+type StaleBannerProps = {
+  failure: FailureKind;
+  subject: 'prices' | 'verdict';
+  /** When the data on screen was last current (RFC 3339), or null when there is none. */
+  currentAt: string | null;
+};
+
+export default function StaleBanner({
+  failure,
+  subject,
+  currentAt,
+}: StaleBannerProps): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const now = useNow();
+
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      title={t(`errors.${failure}.title`)}
+      description={
+        currentAt === null
+          ? t(`errors.${failure}.description`)
+          : t(`stale.${subject}`, {age: formatAge(currentAt, now, language)})
+      }
+    />
+  );
+}

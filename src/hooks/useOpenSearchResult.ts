@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import {Keyboard} from 'react-native';
+
+import type {Asset} from '../api/types';
+import type {AssetRouteName} from '../navigation/types';
+import {addRecentSearch, useAppDispatch} from '../store';
+
+/** Returns the function that records an asset as a recent search and opens it on `routeName`. */
+export default function useOpenSearchResult(
+  routeName: AssetRouteName,
+): (asset: Asset) => void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  return asset => {
+    Keyboard.dismiss();
+    dispatch(addRecentSearch(asset));
+    navigation.navigate(routeName, {asset});
+  };
+}
