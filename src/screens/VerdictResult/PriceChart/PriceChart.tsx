@@ -57,6 +57,7 @@ export default function PriceChart({
 
   return (
     <View
+      testID="chart"
       accessible
       role="img"
       aria-label={summary}
