@@ -3,6 +3,11 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use proptest::test_runner::{Config, RngSeed};
 
+use crate::domain::candle::Candle;
+use crate::domain::price::PriceSnapshot;
+use crate::domain::quote::{Session, TradingStatus};
+use crate::domain::symbol::Symbol;
+
 /// A fixed seed makes every run of a property test use the same inputs.
 pub fn build_proptest_config() -> Config {
     Config {
@@ -18,4 +23,31 @@ pub fn parse_time(rfc_3339_text: &str) -> DateTime<Utc> {
 
 pub fn parse_date(iso_text: &str) -> NaiveDate {
     iso_text.parse().unwrap()
+}
+
+pub fn build_candle(date: &str, close: f64) -> Candle {
+    Candle {
+        symbol: Symbol::parse("AAPL").unwrap(),
+        date: parse_date(date),
+        open: close,
+        high: close,
+        low: close,
+        close,
+        volume: 1000.0,
+    }
+}
+
+/// A US close of Friday 2027-01-08.
+pub fn build_price(price: f64, previous_close: f64) -> PriceSnapshot {
+    PriceSnapshot {
+        price,
+        previous_close: Some(previous_close),
+        is_change_reset: false,
+        as_of: parse_time("2027-01-08T21:00:00Z"),
+        trading_date: parse_date("2027-01-08"),
+        session: Session::Closed,
+        status: TradingStatus::Active,
+        is_after_market: false,
+        delay_minutes: 0,
+    }
 }

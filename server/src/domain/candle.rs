@@ -97,3 +97,82 @@ fn index_by_date<T>(rows: impl Iterator<Item = (NaiveDate, T)>, end_date: NaiveD
     rows_by_date.extend(rows.filter(|(date, _)| *date <= end_date));
     rows_by_date.into_values().collect()
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::{build_candle, build_proptest_config, parse_date};
+
+    fn normalize_to_closes(candles: Vec<Candle>) -> Vec<f64> {
+        normalize_candles(candles, parse_date("2027-01-08"))
+            .iter()
+            .map(|candle| candle.close)
+            .collect()
+    }
+
+    #[test]
+    fn later_row_of_a_repeated_date_wins() {
+        assert_eq!(
+            normalize_to_closes(vec![
+                build_candle("2027-01-08", 100.0),
+                build_candle("2027-01-08", 101.0)
+            ]),
+            [101.0]
+        );
+    }
+
+    #[test]
+    fn future_row_is_dropped() {
+        assert_eq!(
+            normalize_to_closes(vec![
+                build_candle("2027-01-08", 100.0),
+                build_candle("2027-01-11", 100.0)
+            ]),
+            [100.0]
+        );
+    }
+
+    #[test]
+    fn row_without_trades_is_dropped() {
+        let halted_candle = Candle {
+            open: 0.0,
+            high: 0.0,
+            low: 0.0,
+            volume: 0.0,
+            ..build_candle("2027-01-07", 100.0)
+        };
+
+        assert_eq!(
+            normalize_to_closes(vec![halted_candle, build_candle("2027-01-08", 102.0)]),
+            [102.0]
+        );
+    }
+
+    #[test]
+    fn large_moves_are_never_treated_as_a_split() {
+        let closes = [19.0, 37.0, 87.0, 48.0];
+        let candles = ["2027-01-05", "2027-01-06", "2027-01-07", "2027-01-08"]
+            .iter()
+            .zip(closes)
+            .map(|(date, close)| build_candle(date, close));
+
+        assert_eq!(normalize_to_closes(candles.collect()), closes);
+    }
+
+    proptest! {
+        #![proptest_config(build_proptest_config())]
+
+        #[test]
+        fn normalized_closes_are_positive_with_ascending_dates(rows in prop::collection::vec((0..20_u64, prop::num::f64::ANY), 0..40)) {
+            let start_date = parse_date("2027-01-01");
+            let closes = rows.iter().map(|(day, close)| DailyClose { date: start_date + Days::new(*day), close: *close });
+
+            let normalized_closes = normalize_closes(closes.collect(), start_date + Days::new(15));
+
+            prop_assert!(normalized_closes.is_sorted_by(|left, right| left.date < right.date));
+            prop_assert!(normalized_closes.iter().all(|row| row.close > 0.0 && row.close.is_finite()));
+        }
+    }
+}

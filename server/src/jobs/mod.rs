@@ -3,6 +3,7 @@
 mod code_maps;
 mod directory;
 mod english_names;
+mod market_data;
 mod model_call_counts;
 mod prune;
 mod runner;
@@ -34,6 +35,9 @@ fn list_jobs() -> Vec<Arc<dyn Job>> {
     vec![
         Arc::new(directory::RefreshDirectory),
         Arc::new(directory::SynchronizeDirectory),
+        Arc::new(market_data::WarmSeries),
+        Arc::new(market_data::WarmMovers),
+        Arc::new(market_data::RefreshSeriesHistory),
         Arc::new(code_maps::RefreshCodeMaps),
         Arc::new(model_call_counts::PruneModelCallCounts),
         Arc::new(english_names::FetchEnglishNames),

@@ -4,7 +4,9 @@ pub mod chain;
 pub mod error;
 pub mod language_model;
 pub mod market_data;
+pub mod naver;
 pub mod sources;
+pub mod upbit;
 pub mod upstream;
 pub mod yahoo;
 
@@ -13,8 +15,10 @@ use std::sync::Arc;
 use self::chain::ProviderChain;
 use self::language_model::{LanguageModel, build_language_model};
 use self::market_data::MarketDataProvider;
+use self::naver::NaverProvider;
 use self::sources::{SourceProvider, build_source_providers};
-use self::upstream::UpstreamOptions;
+use self::upbit::UpbitProvider;
+use self::upstream::{UpstreamClient, UpstreamOptions};
 use crate::clock::Clock;
 use crate::configuration::{Configuration, UpstreamConfiguration};
 
@@ -42,10 +46,18 @@ impl Providers {
     }
 }
 
+/// Returns the enabled price sources in order of preference.
 pub fn build_market_data_chain(
-    _upstream: &UpstreamConfiguration,
-    _options: &UpstreamOptions,
+    upstream: &UpstreamConfiguration,
+    options: &UpstreamOptions,
 ) -> reqwest::Result<ProviderChain> {
-    let providers: Vec<Arc<dyn MarketDataProvider>> = Vec::new();
+    let mut providers: Vec<Arc<dyn MarketDataProvider>> = Vec::new();
+    if let Some(provider) = NaverProvider::new(upstream, options)? {
+        providers.push(Arc::new(provider));
+    }
+    if let Some(url) = &upstream.upbit_api_url {
+        let client = UpstreamClient::new(url.clone(), options.clone())?;
+        providers.push(Arc::new(UpbitProvider::new(client)));
+    }
     Ok(ProviderChain::new(providers))
 }

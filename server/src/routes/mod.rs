@@ -1,5 +1,6 @@
 //! HTTP handlers. Each parses its input, calls one service and returns JSON.
 
+mod market_data;
 pub mod parameters;
 mod search;
 mod sources;
@@ -11,16 +12,28 @@ use utoipa::OpenApi;
 use utoipa_actix_web::AppExt;
 use utoipa_actix_web::service_config::ServiceConfig;
 
+use crate::domain::candle::HistoryRange;
+use crate::domain::language::Language;
+use crate::domain::movers::MoverDirection;
 use crate::error::{ApiError, ApiResult};
 
 #[derive(OpenApi)]
-#[openapi(info(
-    title = "Stock Advisor API",
-    description = "Prices, search and move explanations for Korean stocks, US stocks and coins. Anonymous and read-only."
-))]
+#[openapi(
+    info(
+        title = "Stock Advisor API",
+        description = "Prices, search and move explanations for Korean stocks, US stocks and coins. Anonymous and read-only."
+    ),
+    // Schemas of bodies are collected from the handlers; those of query parameters are not.
+    components(schemas(HistoryRange, Language, MoverDirection))
+)]
 struct ApiDescription;
 
 fn register_handlers(routes: &mut ServiceConfig) {
+    routes.service(market_data::get_quote);
+    routes.service(market_data::get_quotes);
+    routes.service(market_data::get_candles);
+    routes.service(market_data::get_macro);
+    routes.service(market_data::get_movers);
     routes.service(sources::get_sources);
     routes.service(search::search_assets);
     routes.service(status::get_status);

@@ -1,15 +1,27 @@
 //! Caching, fallback and the composition of responses.
 
 pub mod cache;
+pub mod candles;
 pub mod directory;
+pub mod macro_data;
+pub mod movers;
+pub mod prices;
+pub mod quotes;
 pub mod search;
+pub mod series;
 pub mod sources;
 pub mod status;
 
 use std::sync::Arc;
 
+use self::candles::CandleService;
 use self::directory::DirectoryService;
+use self::macro_data::MacroService;
+use self::movers::MoversService;
+use self::prices::PriceService;
+use self::quotes::QuoteService;
 use self::search::SearchService;
+use self::series::SeriesService;
 use self::sources::SourceService;
 use self::status::StatusService;
 use crate::clock::Clock;
@@ -32,6 +44,11 @@ pub struct ServiceDependencies {
 pub struct Services {
     pub dependencies: ServiceDependencies,
     pub directory: Arc<DirectoryService>,
+    pub candles: Arc<CandleService>,
+    pub series: Arc<SeriesService>,
+    pub quotes: Arc<QuoteService>,
+    pub macro_data: MacroService,
+    pub movers: MoversService,
     pub sources: Arc<SourceService>,
     pub search: SearchService,
     pub status: StatusService,
@@ -57,6 +74,26 @@ impl Services {
         };
         let directory = Arc::new(DirectoryService::new(dependencies.clone()));
         directory.load_stored_changes().await?;
+        let prices = Arc::new(PriceService::new(
+            dependencies.clone(),
+            directory.clone(),
+            configuration.upstream.requests_per_second,
+        ));
+        let candles = Arc::new(CandleService::new(
+            dependencies.clone(),
+            directory.clone(),
+            prices.clone(),
+        ));
+        let series = Arc::new(SeriesService::new(dependencies.clone()));
+        let quotes = Arc::new(QuoteService::new(
+            dependencies.clone(),
+            directory.clone(),
+            prices,
+            candles.clone(),
+            series.clone(),
+        ));
+        let macro_data = MacroService::new(dependencies.clock.clone(), series.clone());
+        let movers = MoversService::new(dependencies.clone(), directory.clone(), quotes.clone());
         let sources = Arc::new(SourceService::new(
             dependencies.clone(),
             directory.clone(),
@@ -67,6 +104,11 @@ impl Services {
             dependencies,
             directory,
             search,
+            candles,
+            series,
+            quotes,
+            macro_data,
+            movers,
             sources,
             status,
         })

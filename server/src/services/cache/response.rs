@@ -5,8 +5,10 @@ use actix_web::http::StatusCode;
 use actix_web::http::header::{CACHE_CONTROL, CONTENT_TYPE, ETAG, HeaderValue, IF_NONE_MATCH};
 use actix_web::web::Bytes;
 use actix_web::{HttpRequest, HttpResponse, Responder};
-use chrono::TimeDelta;
+use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
+
+use super::Cached;
 
 /// The header is built once, so a downstream cache can keep a body this long past its expiry here.
 const MAX_AGE_LIMIT_SECONDS: i64 = 15;
@@ -32,6 +34,15 @@ impl CachedResponse {
             etag: build_header_value(format!("\"{:016x}\"", hasher.finish())),
             cache_control: build_header_value(format!("public, max-age={max_age}")),
         }
+    }
+
+    /// Builds the cache entry of a body that is valid from `now` until `expires_at`.
+    pub fn build_entry(
+        body: &impl Serialize,
+        now: DateTime<Utc>,
+        expires_at: DateTime<Utc>,
+    ) -> Cached<Self> {
+        Cached::new(Self::new(body, expires_at - now), expires_at)
     }
 
     pub fn byte_count(&self) -> usize {
