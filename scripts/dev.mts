@@ -25,7 +25,21 @@ function getDatabaseUrl(isLive: boolean): string {
   return isLive ? replaceDatabaseName(url, `${name}_live`) : url;
 }
 
-function getListeners(): Record<'server' | 'metro' | 'preview', Listener> {
+function getPreviewListener(isLive: boolean): Listener {
+  // Browser storage is per port, so a separate one keeps sample verdicts out of the live preview.
+  const variableName = isLive ? 'LIVE_PREVIEW_PORT' : 'PREVIEW_PORT';
+  const defaultPort = isLive ? 5174 : 5173;
+  return {
+    name: 'Preview',
+    host: LOOPBACK_HOST,
+    port: Number(process.env[variableName] || defaultPort),
+    variableName,
+  };
+}
+
+function getListeners(
+  isLive: boolean,
+): Record<'server' | 'metro' | 'preview', Listener> {
   const bindAddress = process.env.BIND_ADDRESS || `${LOOPBACK_HOST}:8080`;
   const [, host, port] = /^([\d.]+):(\d+)$/.exec(bindAddress) ?? [];
   if (!host || !port) {
@@ -34,12 +48,7 @@ function getListeners(): Record<'server' | 'metro' | 'preview', Listener> {
     );
   }
   return {
-    preview: {
-      name: 'Preview',
-      host: LOOPBACK_HOST,
-      port: Number(process.env.PREVIEW_PORT || 5173),
-      variableName: 'PREVIEW_PORT',
-    },
+    preview: getPreviewListener(isLive),
     server: {
       name: 'API',
       host,
@@ -86,7 +95,7 @@ await runScript(async () => {
     ? PRODUCTION_ENTRY_ARGUMENTS
     : DEV_ENTRY_ARGUMENTS;
   const databaseUrl = getDatabaseUrl(isLive);
-  const {preview, server, metro} = getListeners();
+  const {preview, server, metro} = getListeners(isLive);
   const listeners = [preview, server, metro];
 
   for (const listener of listeners) {

@@ -34,7 +34,7 @@ export async function buildReleaseBundle(
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ],
-    {env: {API_URL: 'https://api.example.com'}},
+    {env: {API_URL: 'https://api.example.com'}, stdio: 'pipe'},
   );
   await runCommand(HERMESC_PATH, [
     '-O',
