@@ -1,6 +1,9 @@
 //! The development server: the production application with stand-ins for every upstream source.
 
+mod language_model;
 mod market;
+mod sources;
+mod stories;
 
 use std::num::NonZeroU32;
 use std::sync::Arc;
@@ -14,7 +17,9 @@ use stock_advisor_server::providers::Providers;
 use stock_advisor_server::providers::chain::ProviderChain;
 use stock_advisor_server::telemetry::initialize_logging;
 
+use self::language_model::SampleModel;
 use self::market::SampleMarketData;
+use self::sources::{SampleFilings, SampleNews};
 
 /// No stand-in is paced, and the rate also sets the interval between quote batches.
 const UPSTREAM_REQUESTS_PER_SECOND: NonZeroU32 = NonZeroU32::MAX;
@@ -38,8 +43,8 @@ async fn main() -> anyhow::Result<()> {
     let market_data = SampleMarketData::new(clock.clone(), configuration.calendar.clone());
     let providers = Providers {
         market_data: ProviderChain::new(vec![Arc::new(market_data)]),
-        sources: Vec::new(),
-        language_model: None,
+        sources: vec![Arc::new(SampleNews), Arc::new(SampleFilings)],
+        language_model: Some(Arc::new(SampleModel)),
         is_sample_data: true,
     };
     let application = Application::build(configuration, providers, clock).await?;

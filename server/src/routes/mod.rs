@@ -1,5 +1,6 @@
 //! HTTP handlers. Each parses its input, calls one service and returns JSON.
 
+mod explain;
 mod market_data;
 pub mod parameters;
 mod search;
@@ -36,6 +37,7 @@ fn register_handlers(routes: &mut ServiceConfig) {
     routes.service(market_data::get_movers);
     routes.service(sources::get_sources);
     routes.service(search::search_assets);
+    routes.service(explain::explain_move);
     routes.service(status::get_status);
     routes.service(status::get_health);
     routes.service(status::get_openapi_document);

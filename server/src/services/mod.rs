@@ -3,6 +3,7 @@
 pub mod cache;
 pub mod candles;
 pub mod directory;
+pub mod explanation;
 pub mod macro_data;
 pub mod movers;
 pub mod prices;
@@ -16,6 +17,7 @@ use std::sync::Arc;
 
 use self::candles::CandleService;
 use self::directory::DirectoryService;
+use self::explanation::ExplanationService;
 use self::macro_data::MacroService;
 use self::movers::MoversService;
 use self::prices::PriceService;
@@ -50,6 +52,7 @@ pub struct Services {
     pub macro_data: MacroService,
     pub movers: MoversService,
     pub sources: Arc<SourceService>,
+    pub explanations: ExplanationService,
     pub search: SearchService,
     pub status: StatusService,
 }
@@ -99,6 +102,13 @@ impl Services {
             directory.clone(),
             providers.sources,
         ));
+        let explanations = ExplanationService::new(
+            dependencies.clone(),
+            quotes.clone(),
+            sources.clone(),
+            providers.language_model,
+            configuration.model.daily_call_limit,
+        );
         let search = SearchService::start(dependencies.clone(), directory.clone()).await?;
         Ok(Self {
             dependencies,
@@ -110,6 +120,7 @@ impl Services {
             macro_data,
             movers,
             sources,
+            explanations,
             status,
         })
     }

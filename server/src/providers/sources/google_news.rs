@@ -36,11 +36,7 @@ impl SourceProvider for GoogleNews {
     }
 
     fn select_edition(&self, asset: &Asset, language: Language) -> Option<Language> {
-        Some(match asset.market.exchange() {
-            Exchange::Krx => Language::Ko,
-            _ if asset.name_ko.is_none() => Language::En,
-            _ => language,
-        })
+        Some(select_news_edition(asset, language))
     }
 
     async fn fetch_items(
@@ -58,6 +54,15 @@ impl SourceProvider for GoogleNews {
             .query(&[("q", build_query(request))])
             .query(&edition_parameters);
         self.client.fetch(http_request, context, parse_feed).await
+    }
+}
+
+/// Korean stocks are covered in Korean, and a Korean search needs a Korean name.
+pub fn select_news_edition(asset: &Asset, language: Language) -> Language {
+    match asset.market.exchange() {
+        Exchange::Krx => Language::Ko,
+        _ if asset.name_ko.is_none() => Language::En,
+        _ => language,
     }
 }
 
