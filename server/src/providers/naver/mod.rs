@@ -1,5 +1,6 @@
 //! Naver's undocumented API: Korean and US stocks, indices and macro series.
 
+mod autocomplete;
 mod history;
 mod lists;
 mod stock_row;
@@ -179,5 +180,13 @@ impl MarketDataProvider for NaverProvider {
         context: FetchContext,
     ) -> ProviderResult<Vec<MoverCandidate>> {
         self.fetch_ranking(market, direction, context).await
+    }
+
+    async fn search_assets(
+        &self,
+        query: &str,
+        context: FetchContext,
+    ) -> ProviderResult<Vec<DirectoryEntry>> {
+        self.fetch_autocomplete(query, context).await
     }
 }
