@@ -8,6 +8,7 @@ pub mod domain;
 pub mod error;
 pub mod jobs;
 pub mod middleware;
+pub mod provider_check;
 pub mod providers;
 pub mod routes;
 pub mod services;

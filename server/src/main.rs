@@ -3,6 +3,7 @@ use std::sync::Arc;
 use stock_advisor_server::application::Application;
 use stock_advisor_server::clock::SystemClock;
 use stock_advisor_server::configuration::{Configuration, Environment};
+use stock_advisor_server::provider_check::check_providers;
 use stock_advisor_server::providers::Providers;
 use stock_advisor_server::routes::build_openapi_document;
 use stock_advisor_server::telemetry::initialize_logging;
@@ -15,8 +16,11 @@ async fn main() -> anyhow::Result<()> {
             println!("{}", build_openapi_document().to_pretty_json()?);
             Ok(())
         }
+        Some("check-providers") => run_provider_checks().await,
         Some(command) => {
-            anyhow::bail!("unknown command {command:?}: expected print-openapi or none")
+            anyhow::bail!(
+                "unknown command {command:?}: expected print-openapi, check-providers or none"
+            )
         }
     }
 }
@@ -31,4 +35,21 @@ async fn run_server() -> anyhow::Result<()> {
         .await?
         .run()
         .await?)
+}
+
+async fn run_provider_checks() -> anyhow::Result<()> {
+    // Standard error names the sources that are off; standard output holds only the table.
+    tracing_subscriber::fmt()
+        .with_writer(std::io::stderr)
+        .with_max_level(tracing::Level::WARN)
+        .init();
+    let report = check_providers(&Environment::from_process(), Arc::new(SystemClock)).await?;
+    print!("{report}");
+    let (check_count, failure_count) = (report.results.len(), report.count_failures());
+    anyhow::ensure!(check_count > 0, "no source is enabled");
+    anyhow::ensure!(
+        failure_count == 0,
+        "{failure_count} of {check_count} checks failed"
+    );
+    Ok(())
 }
