@@ -1,6 +1,9 @@
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
+const {format} = require('node:util');
+
+// test/device.ts controls these three modules.
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: jest.fn(),
+}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -11,9 +14,24 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
 require('react-native-reanimated').setUpTests();
 
 // Tests pass an HTTP client with a stand-in adapter; any other request is a bug.
 global.fetch = url =>
   Promise.reject(new Error(`unexpected network request to ${url}`));
+
+// A warning, such as React's about a missing act(), fails the test that caused it.
+const consoleMessages = [];
+console.error = console.warn = (...args) => {
+  consoleMessages.push(format(...args));
+};
+
+afterEach(() => {
+  jest.clearAllMocks();
+  const [firstMessage] = consoleMessages.splice(0);
+  if (firstMessage !== undefined) {
+    throw new Error(`unexpected console output: ${firstMessage}`);
+  }
+});

@@ -70,3 +70,25 @@ export function buildQuote(overrides: Partial<Quote> = {}): Quote {
 export function buildSymbols(count: number, prefix = 'S'): string[] {
   return Array.from({length: count}, (_, index) => `${prefix}${index}`);
 }
+
+/** Returns one asset per symbol of `buildSymbols`, named `Stock S0`, `Stock S1` and so on. */
+export function buildAssets(count: number): Asset[] {
+  return buildSymbols(count).map(symbol =>
+    buildAsset({symbol, name: `Stock ${symbol}`, nameKo: null}),
+  );
+}
+
+/** The quote of the day before `TRADING_DATE`, in a market that opens two hours after `NOW`. */
+export function buildClosedQuote(overrides: Partial<Quote> = {}): Quote {
+  return buildQuote({
+    session: 'closed',
+    tradingDate: '2027-01-07',
+    asOf: '2027-01-07T21:00:00Z',
+    nextOpenAt: new Date(NOW + 2 * 60 * 60_000).toISOString(),
+    ...overrides,
+  });
+}
+
+export function buildHaltedQuote(overrides: Partial<Quote> = {}): Quote {
+  return buildClosedQuote({status: 'halted', ...overrides});
+}
