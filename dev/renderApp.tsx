@@ -3,6 +3,7 @@ import App from '../App';
 import {name as appName} from '../app.json';
 import {createHttpClient} from '../src/api/httpClient';
 import type {AppServices} from '../src/contexts/ServicesContext';
+import {simulateFontScale} from './simulateFontScale';
 import LinearGradient from './standIns/LinearGradient';
 import {shareImage} from './standIns/shareImage';
 import WebView from './standIns/WebView';
@@ -18,6 +19,13 @@ const services: AppServices = {
 };
 
 export function renderApp(): void {
+  const fontScale = new URLSearchParams(window.location.search).get(
+    'fontScale',
+  );
+  if (fontScale) {
+    simulateFontScale(Number(fontScale));
+  }
+
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
