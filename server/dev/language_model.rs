@@ -49,8 +49,8 @@ fn list_templates(level: Level) -> &'static [Bilingual] {
                 "최근 거래일에 가격이 {direction}어요.",
             ),
             Bilingual(
-                "The most likely reason is news of {first_topic}.",
-                "가장 유력한 이유는 {first_topic} 소식이에요.",
+                "The most likely reason is news of {first_topic} {first_citation}.",
+                "가장 유력한 이유는 {first_topic} 소식이에요 {first_citation}.",
             ),
             Bilingual(
                 "News like this changes what people think it is worth, and the price follows.",
@@ -59,12 +59,12 @@ fn list_templates(level: Level) -> &'static [Bilingual] {
         ],
         Level::Intermediate => &[
             Bilingual(
-                "The price moved {change}, most likely on {first_topic}.",
-                "{first_topic} 소식 속에 가격이 {change} 움직였습니다.",
+                "The price moved {change}, most likely on {first_topic} {first_citation}.",
+                "{first_topic} 소식 속에 가격이 {change} 움직였습니다 {first_citation}.",
             ),
             Bilingual(
-                "Reports of {second_topic} may have added to it.",
-                "{second_topic} 보도도 영향을 준 것으로 보입니다.",
+                "Reports of {second_topic} may have added to it {second_citation}.",
+                "{second_topic} 보도도 영향을 준 것으로 보입니다 {second_citation}.",
             ),
             Bilingual(
                 "{benchmark} moved {benchmark_change}, and a usual day for this asset is about {deviation}.",
@@ -81,28 +81,36 @@ fn list_templates(level: Level) -> &'static [Bilingual] {
                 "{benchmark} 등락률은 {benchmark_change}입니다.",
             ),
             Bilingual(
-                "Primary catalyst is {first_topic}; secondary is {second_topic}.",
-                "1차 재료는 {first_topic}, 2차 재료는 {second_topic}입니다.",
+                "Primary catalyst is {first_topic} {first_citation}; secondary is {second_topic} {second_citation}.",
+                "1차 재료는 {first_topic}, 2차 재료는 {second_topic}입니다 {first_citation}{second_citation}.",
             ),
             Bilingual(
-                "A filing preceded the press coverage {filing}.",
-                "보도에 앞서 공시가 나왔습니다 {filing}.",
+                "A filing preceded the press coverage {filing_citation}.",
+                "보도에 앞서 공시가 나왔습니다 {filing_citation}.",
             ),
         ],
     }
 }
 
-fn list_placeholder_values(prompt: &SummaryPrompt) -> [(&'static str, Option<String>); 9] {
+fn list_placeholder_values(prompt: &SummaryPrompt) -> [(&'static str, Option<String>); 11] {
     let (facts, language) = (&prompt.facts, prompt.language);
-    let list_sources = |kind| {
-        facts
+    let format_citation = |kind, index| {
+        let source = facts
             .sources
             .iter()
-            .filter(move |source| source.kind == kind)
+            .filter(|source| source.kind == kind)
+            .nth(index)?;
+        Some(format!("[{}]", source.number))
     };
-    let mut topics = list_sources(SourceKind::News)
-        .zip(list_stories(&facts.symbol))
-        .map(|(source, story)| format!("{} [{}]", story.topic.select(language), source.number));
+    let get_topic = |index: usize| {
+        Some(
+            list_stories(&facts.symbol)
+                .get(index)?
+                .topic
+                .select(language)
+                .to_owned(),
+        )
+    };
     let direction = facts.change.as_ref().map(|change| {
         let word = if change.starts_with('-') {
             Bilingual("down", "내렸")
@@ -123,13 +131,13 @@ fn list_placeholder_values(prompt: &SummaryPrompt) -> [(&'static str, Option<Str
         ("{deviation}", facts.daily_change_standard_deviation.clone()),
         ("{benchmark}", benchmark),
         ("{benchmark_change}", facts.benchmark_change.clone()),
-        ("{first_topic}", topics.next()),
-        ("{second_topic}", topics.next()),
+        ("{first_topic}", get_topic(0)),
+        ("{second_topic}", get_topic(1)),
+        ("{first_citation}", format_citation(SourceKind::News, 0)),
+        ("{second_citation}", format_citation(SourceKind::News, 1)),
         (
-            "{filing}",
-            list_sources(SourceKind::Disclosure)
-                .next()
-                .map(|source| format!("[{}]", source.number)),
+            "{filing_citation}",
+            format_citation(SourceKind::Disclosure, 0),
         ),
     ]
 }
