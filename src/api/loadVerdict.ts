@@ -1,11 +1,11 @@
 import type {QueryClient} from '@tanstack/react-query';
-import type {AxiosInstance} from 'axios';
 
 import {buildStoredVerdict, type UnavailableReason} from '../services/verdict';
-import {saveQuotes, saveVerdict, type AppDispatch} from '../store';
-import {getCandles, getQuote} from './requests';
-import type {Quote} from './types';
+import {removeVerdict, saveVerdict} from '../store';
+import {loadQuote, type QuoteLoadContext} from './loadQuote';
 import {buildMacroQuery} from './macroQuery';
+import {getCandles} from './requests';
+import type {Quote} from './types';
 import {buildStatusQuery} from './useServerStatus';
 
 export type VerdictLoadResult = {
@@ -14,21 +14,18 @@ export type VerdictLoadResult = {
   unavailableReason: UnavailableReason | null;
 };
 
-type VerdictLoadContext = {
-  httpClient: AxiosInstance;
-  queryClient: QueryClient;
-  dispatch: AppDispatch;
-};
+type VerdictLoadContext = QuoteLoadContext & {queryClient: QueryClient};
 
 /** Requests every input of the verdict for `symbol` in one round trip, and saves the result. */
 export async function loadVerdict(
   symbol: string,
-  {httpClient, queryClient, dispatch}: VerdictLoadContext,
+  context: VerdictLoadContext,
 ): Promise<VerdictLoadResult> {
+  const {httpClient, queryClient, dispatch, signal} = context;
   const [quoteResult, inputsResult] = await Promise.allSettled([
-    getQuote(httpClient, symbol),
+    loadQuote(symbol, context),
     Promise.all([
-      getCandles(httpClient, symbol, '1y'),
+      getCandles(httpClient, symbol, '1y', signal),
       queryClient.fetchQuery(buildMacroQuery(httpClient)),
       queryClient.fetchQuery(buildStatusQuery(httpClient)),
     ]),
@@ -37,7 +34,6 @@ export async function loadVerdict(
     throw quoteResult.reason;
   }
   const quote = quoteResult.value;
-  dispatch(saveQuotes([quote]));
 
   // A halted or delisted asset shows its last close even when its candles fail.
   if (quote.status !== 'active') {
@@ -56,6 +52,7 @@ export async function loadVerdict(
     now: Date.now(),
   });
   if (!result.isAvailable) {
+    dispatch(removeVerdict(symbol));
     return {quote, unavailableReason: result.unavailableReason};
   }
   dispatch(saveVerdict(result.storedVerdict));

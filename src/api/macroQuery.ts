@@ -1,17 +1,29 @@
 import type {FetchQueryOptions} from '@tanstack/react-query';
 import type {AxiosInstance} from 'axios';
 
+import {MACRO_SERIES_IDS, REGIME_BENCHMARK_IDS} from '../services/verdict';
 import {getMacro} from './requests';
 import type {MacroResponse} from './types';
 
-const MACRO_STALE_TIME_MS = 5 * 60_000;
+export const MACRO_QUERY_KEY = ['macro'];
+export const MACRO_STALE_TIME_MS = 5 * 60_000;
+
+/** A stale response, or one that lacks a series, is requested again by the next verdict. */
+function isReusable(response: MacroResponse): boolean {
+  return (
+    !response.isStale &&
+    response.macroPoints.length >= MACRO_SERIES_IDS.length &&
+    response.benchmarks.length >= REGIME_BENCHMARK_IDS.length
+  );
+}
 
 export function buildMacroQuery(
   client: AxiosInstance,
 ): FetchQueryOptions<MacroResponse> {
   return {
-    queryKey: ['macro'],
+    queryKey: MACRO_QUERY_KEY,
     queryFn: () => getMacro(client),
-    staleTime: ({state}) => (state.data?.isStale ? 0 : MACRO_STALE_TIME_MS),
+    staleTime: ({state}) =>
+      state.data && isReusable(state.data) ? MACRO_STALE_TIME_MS : 0,
   };
 }

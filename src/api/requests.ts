@@ -42,23 +42,31 @@ export function searchAssets(
 export function getQuote(
   client: AxiosInstance,
   symbol: string,
+  signal: AbortSignal,
 ): Promise<Quote> {
-  return getJson(client, `/quote/${encodeURIComponent(symbol)}`);
+  return getJson(client, `/quote/${encodeURIComponent(symbol)}`, {}, signal);
 }
 
 export function getQuotes(
   client: AxiosInstance,
   symbols: readonly string[],
+  signal: AbortSignal,
 ): Promise<QuotesResponse> {
-  return getJson(client, '/quotes', {symbols: symbols.join(',')});
+  return getJson(client, '/quotes', {symbols: symbols.join(',')}, signal);
 }
 
 export function getCandles(
   client: AxiosInstance,
   symbol: string,
   range: HistoryRange,
+  signal: AbortSignal,
 ): Promise<CandlesResponse> {
-  return getJson(client, `/candles/${encodeURIComponent(symbol)}`, {range});
+  return getJson(
+    client,
+    `/candles/${encodeURIComponent(symbol)}`,
+    {range},
+    signal,
+  );
 }
 
 export function getMacro(client: AxiosInstance): Promise<MacroResponse> {

@@ -1,15 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
-import useNow from '../hooks/useNow';
-import {isVerdictExpired, type Decision} from '../services/verdict';
+import {useServices} from '../contexts/ServicesContext';
+import type {Decision} from '../services/verdict';
 import {
   selectHasVerdictChanged,
-  selectStoredVerdict,
+  useAppDispatch,
   useAppSelector,
 } from '../store';
-import useVerdictQueryOptions from './useVerdictQueryOptions';
+import {loadVerdict, type VerdictLoadResult} from './loadVerdict';
+import {STORE_BACKED_OPTIONS} from './queryClient';
+import {isFreshVerdictUnobtainable, useStoredVerdict} from './useStoredVerdict';
 
 export const MAX_CONCURRENT_VERDICT_COUNT = 3;
 /** A failed or stale load is repeated at this rate; an unexpired verdict is not requested. */
@@ -17,37 +19,54 @@ const RETRY_INTERVAL_MS = 60_000;
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_VERDICT_COUNT);
 
-export type FavoriteVerdict = {
+type FavoriteVerdict = {
   decision: Decision;
   isExpired: boolean;
   hasChanged: boolean;
 };
+
+/** Returns whether `result` has no verdict for a reason that a retry would not change. */
+function isAssetUnratable(result: VerdictLoadResult | null = null): boolean {
+  const reason = result?.unavailableReason;
+  return Boolean(reason) && reason !== 'market_data_missing';
+}
 
 /** Returns the verdict of a watchlist row, loading it only while the row `isVisible`. */
 export function useFavoriteVerdict(
   symbol: string,
   isVisible: boolean,
 ): FavoriteVerdict | null {
-  const now = useNow();
+  const {httpClient} = useServices();
+  const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const options = useVerdictQueryOptions(symbol);
-  const storedVerdict = useAppSelector(state =>
-    selectStoredVerdict(state, symbol),
-  );
+  const {storedVerdict, isExpired} = useStoredVerdict(symbol);
   const hasChanged = useAppSelector(state =>
     selectHasVerdictChanged(state, symbol),
   );
-  const isExpired =
-    storedVerdict === undefined || isVerdictExpired(storedVerdict, now);
-  const {data} = useQuery({
-    ...options,
-    queryFn: () => limitConcurrency(options.queryFn),
-    enabled: isVisible && isFocused && isExpired,
+  const {data = null, error} = useQuery<VerdictLoadResult | null>({
+    ...STORE_BACKED_OPTIONS,
+    // The verdict screen has its own key, so that it never waits in this queue.
+    queryKey: ['favoriteVerdict', symbol],
+    queryFn: ({signal}) =>
+      limitConcurrency(loadVerdict, symbol, {
+        httpClient,
+        queryClient,
+        dispatch,
+        signal,
+      }),
+    enabled: isExpired,
+    // Unsubscribing aborts the request, so a row that left the screen frees its queue entry.
+    subscribed: isVisible && isFocused,
+    staleTime: RETRY_INTERVAL_MS,
     refetchInterval: ({state}) =>
-      !state.data?.unavailableReason && RETRY_INTERVAL_MS,
+      !isAssetUnratable(state.data) && RETRY_INTERVAL_MS,
   });
 
-  if (!storedVerdict || data?.unavailableReason) {
+  if (
+    !storedVerdict ||
+    (isExpired && !isFreshVerdictUnobtainable(storedVerdict, {data, error}))
+  ) {
     return null;
   }
   return {decision: storedVerdict.verdict.decision, isExpired, hasChanged};

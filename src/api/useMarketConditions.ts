@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../contexts/ServicesContext';
@@ -9,7 +10,7 @@ import {
 } from '../services/verdict';
 import {getUtcDate} from '../utils/calendarDate';
 import type {FailureKind} from './failure';
-import {buildMacroQuery} from './macroQuery';
+import {buildMacroQuery, MACRO_STALE_TIME_MS} from './macroQuery';
 import useFailure from './useFailure';
 
 type MarketConditions = {
@@ -26,7 +27,13 @@ type MarketConditions = {
 export function useMarketConditions(): MarketConditions {
   const {httpClient} = useServices();
   const {data, dataUpdatedAt, error, isPending, isFetching, refetch} = useQuery(
-    buildMacroQuery(httpClient),
+    {
+      ...buildMacroQuery(httpClient),
+      enabled: useIsFocused(),
+      // Bitcoin, one of the benchmarks, is always trading.
+      refetchInterval: ({state}) =>
+        state.data !== undefined && MACRO_STALE_TIME_MS,
+    },
   );
   const today = getUtcDate(dataUpdatedAt);
 

@@ -30,7 +30,11 @@ export function useMoveExplanation(
     queryFn: () => explainMove(httpClient, {symbol, level, language}),
     enabled: useIsFocused() && hasSources,
     staleTime: EXPLANATION_STALE_TIME_MS,
-    refetchInterval: session === 'open' && EXPLANATION_STALE_TIME_MS,
+    // The server does not cache a failure, so a first attempt is repeated only on request.
+    refetchInterval: ({state}) =>
+      session === 'open' &&
+      state.data !== undefined &&
+      EXPLANATION_STALE_TIME_MS,
   });
   // The server withdraws a summary that the price has come to contradict.
   const isWithdrawn =

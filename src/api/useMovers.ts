@@ -2,9 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {useServices} from '../contexts/ServicesContext';
+import {buildRefetchInterval} from './refreshInterval';
 import {getMovers} from './requests';
 import type {Market, MoverDirection, MoversResponse} from './types';
-import useQuoteRefresh from './useQuoteRefresh';
 
 export function useMovers(
   market: Market,
@@ -16,6 +16,6 @@ export function useMovers(
     queryKey: ['movers', market, direction],
     queryFn: () => getMovers(httpClient, market, direction),
     enabled: useIsFocused(),
-    refetchInterval: useQuoteRefresh(({movers}: MoversResponse) => movers),
+    refetchInterval: buildRefetchInterval(({movers}: MoversResponse) => movers),
   });
 }

@@ -23,7 +23,7 @@ export function useTrackRecord({
     queryKey: ['trackRecord', asset.symbol, tradingDate],
     queryFn: async ({signal}) => {
       const [{candles}, macroResponse] = await Promise.all([
-        getCandles(httpClient, asset.symbol, '5y'),
+        getCandles(httpClient, asset.symbol, '5y', signal),
         queryClient.fetchQuery({
           queryKey: ['macroHistory'],
           queryFn: () => getMacroHistory(httpClient),

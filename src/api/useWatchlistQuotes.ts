@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useServices} from '../contexts/ServicesContext';
 import {
@@ -9,10 +9,11 @@ import {
   useAppSelector,
 } from '../store';
 import type {FailureKind} from './failure';
+import {DEFAULT_STALE_TIME_MS, STORE_BACKED_OPTIONS} from './queryClient';
+import {buildRefetchInterval} from './refreshInterval';
 import {getQuotes} from './requests';
 import type {QuotesResponse} from './types';
 import useFailure from './useFailure';
-import useQuoteRefresh from './useQuoteRefresh';
 
 type WatchlistQuotes = {
   /** The symbols that failed alone in the last reply. */
@@ -21,26 +22,49 @@ type WatchlistQuotes = {
   refetch: () => Promise<unknown>;
 };
 
+/** Returns whether `response` has a final answer for each of `symbols`: a quote, or that it is unknown. */
+function hasEverySymbol(
+  response: QuotesResponse,
+  symbols: readonly string[],
+): boolean {
+  const answers = [
+    ...response.quotes,
+    ...response.failures.filter(({code}) => code === 'symbol_not_found'),
+  ];
+  return symbols.every(symbol =>
+    answers.some(answer => answer.symbol === symbol),
+  );
+}
+
 /** Refreshes the saved quotes of all favorites with one request. Rows read them from the store. */
 export function useWatchlistQuotes(): WatchlistQuotes {
   const {httpClient} = useServices();
   const dispatch = useAppDispatch();
   const symbols = useAppSelector(selectFavoriteSymbols);
-  const {data, error, refetch} = useQuery({
-    queryKey: ['quotes', symbols],
-    queryFn: async () => {
-      const response = await getQuotes(httpClient, symbols);
+  const {data, error, refetch} = useQuery<QuotesResponse | null>({
+    ...STORE_BACKED_OPTIONS,
+    // The key omits the symbols, so removing a favorite keeps the other rows' marks and costs no request.
+    queryKey: ['watchlistQuotes'],
+    queryFn: async ({signal}) => {
+      const response = await getQuotes(httpClient, symbols, signal);
       dispatch(saveQuotes(response.quotes));
       return response;
     },
     enabled: useIsFocused() && symbols.length > 0,
-    placeholderData: keepPreviousData,
-    // A failed symbol is requested again at the open-market rate.
-    refetchInterval: useQuoteRefresh(({quotes, failures}: QuotesResponse) =>
-      failures.length > 0 ? [] : quotes,
+    staleTime: ({state}) =>
+      state.data && hasEverySymbol(state.data, symbols)
+        ? DEFAULT_STALE_TIME_MS
+        : 0,
+    refetchInterval: buildRefetchInterval((response: QuotesResponse | null) =>
+      response && hasEverySymbol(response, symbols) ? response.quotes : [],
     ),
   });
-  const isStale = data?.quotes.some(quote => quote.isStale);
+  const isStale = data?.quotes.some(
+    quote =>
+      quote.isStale &&
+      quote.status === 'active' &&
+      symbols.includes(quote.symbol),
+  );
 
   return {
     failedSymbols: data?.failures.map(({symbol}) => symbol) ?? [],

@@ -40,6 +40,16 @@ export function NetworkProvider({
   }, [httpClient]);
 
   useEffect(() => {
+    // A response proves a connection, whatever NetInfo reported last.
+    const {response: interceptors} = httpClient.interceptors;
+    const interceptorId = interceptors.use(response => {
+      setIsConnected(true);
+      return response;
+    });
+    return () => interceptors.eject(interceptorId);
+  }, [httpClient]);
+
+  useEffect(() => {
     const subscription = AppState.addEventListener('change', status =>
       focusManager.setFocused(status === 'active'),
     );

@@ -8,4 +8,5 @@ export * from './selectors';
 export * from './settingsSlice';
 export type {StorageError} from './storageSlice';
 export * from './thunks';
+export {removeVerdict} from './verdictsSlice';
 export * from './watchlistSlice';

@@ -25,6 +25,14 @@ export const verdictsSlice = createSlice({
         VERDICT_CACHE_LIMITS,
       );
     },
+    removeVerdict(verdicts, action: PayloadAction<string>): void {
+      const index = verdicts.findIndex(
+        ({quote}) => quote.symbol === action.payload,
+      );
+      if (index >= 0) {
+        verdicts.splice(index, 1);
+      }
+    },
   },
   extraReducers(builder): void {
     // A halted or delisted asset has no verdict, not even a cached one.
@@ -39,3 +47,5 @@ export const verdictsSlice = createSlice({
     });
   },
 });
+
+export const {removeVerdict} = verdictsSlice.actions;
