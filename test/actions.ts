@@ -8,6 +8,18 @@ import {advanceTime, flushUpdates} from './time';
 
 type Name = string | RegExp;
 
+/** Calls `callback` as the platform would, and completes the updates that follow. */
+export async function runAndFlush<Result>(
+  callback: () => Result,
+): Promise<Result> {
+  let result!: Result;
+  act(() => {
+    result = callback();
+  });
+  await flushUpdates();
+  return result;
+}
+
 /** Fires `eventName` on `element` and completes the updates that follow. */
 export async function sendEvent(
   element: ReactTestInstance,
@@ -64,10 +76,9 @@ export async function openMoveDetail(symbol = 'AAPL'): Promise<void> {
 /** Pulls down the screen that was opened last. */
 export async function pullToRefresh(): Promise<void> {
   const control = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
-  act(() => {
-    control?.props.onRefresh();
+  await runAndFlush(() => {
+    void control?.props.onRefresh();
   });
-  await flushUpdates();
 }
 
 /** Lays out `element`, as the platform does after mounting it. */
@@ -91,13 +102,11 @@ export async function shareVerdict(): Promise<void> {
 }
 
 export async function setConnected(isConnected: boolean): Promise<void> {
-  act(() => device.setConnected(isConnected));
-  await flushUpdates();
+  await runAndFlush(() => device.setConnected(isConnected));
 }
 
 export async function setAppState(status: AppStateStatus): Promise<void> {
-  act(() => device.setAppState(status));
-  await flushUpdates();
+  await runAndFlush(() => device.setAppState(status));
 }
 
 /** Suspends the app for `durationMs`, during which no timer runs, and returns to it. */

@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import {focusManager} from '@tanstack/react-query';
 import {
   AppState,
   Dimensions,
@@ -45,6 +46,7 @@ export let device: Device;
 beforeEach(() => {
   device = new Device();
   device.setAppState('active');
+  focusManager.setFocused(true);
   jest.setSystemTime(NOW);
   Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 
