@@ -33,7 +33,10 @@ defineScreenshot('home-error', async ({app, api}) => {
 
 defineScreenshot('home-offline', async ({app, page}) => {
   await app.launch({favorites: ['NVDA']});
-  await app.getText(app.t('decisions.buy')).waitFor();
+  await page
+    .getByTestId('favorite-NVDA')
+    .getByText(app.t('decisions.buy'))
+    .waitFor();
   await page.context().setOffline(true);
   return app.getText(app.t('errors.offline.title'));
 });

@@ -91,7 +91,7 @@ defineFullScreenshot('verdict-expired-offline', async ({app, api, page}) => {
   await api.restoreRequests();
   await page.context().setOffline(true);
   await page.clock.setSystemTime(Date.now() + 3 * 60 * 60_000);
-  await app.pressButton(/Bitcoin|비트코인/);
+  await app.pressButton(/^(Bitcoin|비트코인)$/);
   return app.getText(app.t('errors.offline.description'));
 });
 

@@ -2,7 +2,7 @@ import {useContext, type ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
 import theme, {type ColorName} from '../constants/theme';
-import {FixedTextSizeContext} from '../contexts/FixedTextSizeContext';
+import {StaticImageContext} from '../contexts/StaticImageContext';
 import {useColors} from '../contexts/ThemeContext';
 
 export type AppTextProps = TextProps & {
@@ -21,17 +21,18 @@ export default function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  const isTextSizeFixed = useContext(FixedTextSizeContext);
+  const isStaticImage = useContext(StaticImageContext);
   const typography = theme.typography[variant];
 
   return (
     <Text
-      allowFontScaling={!isTextSizeFixed}
+      allowFontScaling={!isStaticImage}
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={typography.maxScale}
       {...textProps}
       style={[
         styles.text,
+        !isStaticImage && styles.tabularFigures,
         {
           color: colors[color],
           fontFamily: theme.fonts[weight ?? typography.weight],
@@ -46,5 +47,7 @@ export default function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1, fontVariant: ['tabular-nums']},
+  text: {flexShrink: 1},
+  // Figures keep their width when a price refreshes.
+  tabularFigures: {fontVariant: ['tabular-nums']},
 });

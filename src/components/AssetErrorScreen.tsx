@@ -8,10 +8,10 @@ import type {Asset} from '../api/types';
 import {MAX_QUERY_LENGTH, useAssetSearch} from '../api/useAssetSearch';
 import theme from '../constants/theme';
 import type {AssetRouteName} from '../navigation/types';
-import AssetList from './AssetList';
+
 import AssetTitleBar from './AssetTitleBar';
 import ErrorState, {type ErrorStateProps} from './ErrorState';
-import MessageState from './MessageState';
+import NotFoundState from './NotFoundState';
 
 type AssetErrorScreenProps = ErrorStateProps & {
   asset: Asset;
@@ -31,20 +31,13 @@ function NotFoundContent({
   ].filter(({symbol}) => symbol !== asset.symbol);
 
   return (
-    <>
-      <MessageState
-        pose="searching"
-        title={t('errors.notFound.title')}
-        description={t('errors.notFound.description')}
-      />
-      <AssetList
-        title={t('search.suggestions')}
-        assets={suggestions}
-        onSelect={suggestion =>
-          navigation.navigate(routeName, {asset: suggestion})
-        }
-      />
-    </>
+    <NotFoundState
+      description={t('errors.notFound.description')}
+      suggestions={suggestions}
+      onSelect={suggestion =>
+        navigation.navigate(routeName, {asset: suggestion})
+      }
+    />
   );
 }
 
@@ -70,5 +63,5 @@ export default function AssetErrorScreen({
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  content: {flexGrow: 1, padding: theme.spacing.lg},
+  content: {flexGrow: 1, padding: theme.spacing.lg, gap: theme.spacing.md},
 });

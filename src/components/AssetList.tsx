@@ -20,18 +20,15 @@ type AssetListProps = {
   onSelect: (asset: Asset) => void;
 };
 
-/** A card of assets with their market badges. It renders nothing without assets. */
+/** A card of assets with their market badges.  */
 export default function AssetList({
   title,
   assets,
   onSelect,
-}: AssetListProps): ReactElement | null {
+}: AssetListProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
-  if (assets.length === 0) {
-    return null;
-  }
 
   return (
     <Card title={title}>

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: theme.spacing.md,
+    paddingHorizontal: 10,
     borderRadius: theme.radii.pill,
     borderWidth: 1,
   },

@@ -17,6 +17,7 @@ import {getChangeColor} from './changeDirection';
 import ChangeText from './ChangeText';
 import FavoriteVerdictBadge from './FavoriteVerdictBadge';
 import IconBadge from './IconBadge';
+import Skeleton from './Skeleton';
 import Sparkline from './Sparkline';
 import PressableButton from './PressableButton';
 
@@ -26,12 +27,15 @@ export type FavoriteRowProps = {
   asset: Asset;
   /** Whether the last request failed for this symbol alone. */
   hasFailed: boolean;
+  /** Whether a missing price may still arrive. */
+  isLoading: boolean;
   isVisible: boolean;
 };
 
 export default function FavoriteRow({
   asset,
   hasFailed,
+  isLoading,
   isVisible,
 }: FavoriteRowProps): ReactElement {
   const {t} = useTranslation();
@@ -83,9 +87,15 @@ export default function FavoriteRow({
         />
       )}
       <View style={[styles.figures, isLargeText && styles.stackedFigures]}>
-        <AppText weight="semiBold" color={hasFailed ? 'textSecondary' : 'text'}>
-          {quote ? formatPrice(quote.price, asset.currency, language) : '—'}
-        </AppText>
+        {!quote && isLoading && !hasFailed ? (
+          <Skeleton width={72} height={32} />
+        ) : (
+          <AppText
+            weight="semiBold"
+            color={hasFailed ? 'textSecondary' : 'text'}>
+            {quote ? formatPrice(quote.price, asset.currency, language) : '—'}
+          </AppText>
+        )}
         {quote && status === 'active' && (
           <ChangeText changePct={quote.changePct} />
         )}
@@ -111,7 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  figures: {minWidth: 72, alignItems: 'flex-end', gap: 2},
+  figures: {minWidth: 76, alignItems: 'flex-end', gap: 2},
   stackedFigures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

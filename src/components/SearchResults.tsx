@@ -10,6 +10,7 @@ import Card from './Card';
 import ErrorState from './ErrorState';
 import KeyboardScrollView from './KeyboardScrollView';
 import MessageState from './MessageState';
+import NotFoundState from './NotFoundState';
 import SkeletonRows from './SkeletonRows';
 
 export const SEARCH_DEBOUNCE_MS = 150;
@@ -45,18 +46,11 @@ function SearchMatches({text, onSelect}: SearchResultsProps): ReactElement {
     );
   }
   return (
-    <>
-      <AssetList
-        title={t('search.suggestions')}
-        assets={data.suggestions}
-        onSelect={onSelect}
-      />
-      <MessageState
-        pose="searching"
-        title={t('errors.notFound.title')}
-        description={t('search.notFound', {query})}
-      />
-    </>
+    <NotFoundState
+      description={t('search.notFound', {query})}
+      suggestions={data.suggestions}
+      onSelect={onSelect}
+    />
   );
 }
 

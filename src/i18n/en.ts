@@ -227,10 +227,9 @@ export const en = {
     average: '50-day average',
     buyDays: 'Days rated Buy',
     summary: 'Price chart: {{points}}. High {{high}}, low {{low}}.',
-    held_one: 'The verdict turned to {{decision}} on the latest trading day.',
-    held_other:
-      'Rated {{decision}} for {{count}} trading days, since {{date}}.',
-    heldAtLeast: 'Rated {{decision}} on every rated day since {{date}}.',
+    held_one: 'Turned to {{decision}} on the latest trading day',
+    held_other: '{{decision}} for {{count}} trading days, since {{date}}',
+    heldAtLeast: '{{decision}} since at least {{date}}',
   },
   conditions: {
     title: {buy: 'Why Buy', pass: 'Why Pass'},

@@ -222,9 +222,9 @@ export const ko: Strings = {
     average: '50일선',
     buyDays: '매수 진단일',
     summary: '가격 차트: {{points}}. 최고 {{high}}, 최저 {{low}}.',
-    held_one: '최근 거래일부터 {{decision}} 진단이에요.',
-    held_other: '{{date}}부터 {{count}}거래일째 {{decision}} 진단이에요.',
-    heldAtLeast: '진단 기록이 있는 {{date}}부터 계속 {{decision}} 진단이에요.',
+    held_one: '최근 거래일에 {{decision}}로 바뀌었어요',
+    held_other: '{{date}}부터 {{count}}거래일째 {{decision}}예요',
+    heldAtLeast: '적어도 {{date}}부터 계속 {{decision}}예요',
   },
   conditions: {
     title: {buy: '매수인 이유', pass: '패스인 이유'},

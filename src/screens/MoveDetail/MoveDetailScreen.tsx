@@ -6,7 +6,7 @@ import AssetErrorScreen from '../../components/AssetErrorScreen';
 import Disclaimer from '../../components/Disclaimer';
 import HeroScreen from '../../components/HeroScreen';
 import LoadingRegion from '../../components/LoadingRegion';
-import SampleDataBadge from '../../components/SampleDataBadge';
+
 import SkeletonCard from '../../components/SkeletonCard';
 import StaleBanner from '../../components/StaleBanner';
 import type {RootScreenProps} from '../../navigation/types';
@@ -60,7 +60,7 @@ export default function MoveDetailScreen({
     <HeroScreen
       asset={asset}
       gradient="move"
-      titleAccessory={<SampleDataBadge isOverHeader />}
+
       hero={<MoveHero quote={savedQuote.quote} />}
       footer={<MoveActions asset={asset} />}
       onRefresh={refreshScreen}>

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import {getChangeColor} from '../../components/changeDirection';
 import ChangeText from '../../components/ChangeText';
 import QuoteTimeLabel from '../../components/QuoteTimeLabel';
+import SampleDataBadge from '../../components/SampleDataBadge';
 import Skeleton from '../../components/Skeleton';
 import Sparkline from '../../components/Sparkline';
 import theme from '../../constants/theme';
@@ -58,7 +59,10 @@ export default function MoveHero({quote}: MoveHeroProps): ReactElement {
           </AppText>
         )}
       </View>
-      <QuoteTimeLabel quote={quote} />
+      <View style={styles.timeRow}>
+        <QuoteTimeLabel quote={quote} />
+        <SampleDataBadge isOverHeader />
+      </View>
     </View>
   );
 }
@@ -79,6 +83,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+  },
+  timeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: theme.spacing.sm,
   },
   priceRow: {
     flexDirection: 'row',

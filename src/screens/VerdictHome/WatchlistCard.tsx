@@ -50,6 +50,7 @@ export default function WatchlistCard(): ReactElement {
             key={asset.symbol}
             asset={asset}
             hasFailed={failedSymbols.includes(asset.symbol)}
+            isLoading={failure === null}
             isVisible
           />
         ))}

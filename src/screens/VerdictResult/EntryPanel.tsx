@@ -1,6 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import AppText from '../../components/AppText';
 import FigureHelpButton from '../../components/FigureHelpButton';
@@ -13,15 +19,17 @@ import {formatTickPrice, formatPercent} from '../../utils/formatNumber';
 import {formatAllocation} from './formatAllocation';
 import usePositionText from './usePositionText';
 
-/** The window width, in points at the default text size, that each character of the ceiling needs for two columns. */
-const WINDOW_WIDTH_PER_CHARACTER = 36;
+/** Widths in points at the default text size. */
+const CEILING_CHARACTER_WIDTH = 15.5;
+const MIN_COLUMN_WIDTH = 104;
+const TOTAL_HORIZONTAL_SPACING = 97;
 
 type EntryFigureProps = {
   figureId: FigureId;
   label: string;
   value: string;
   detail: string;
-  isColumn: boolean;
+  style: StyleProp<ViewStyle>;
 };
 
 function EntryFigure({
@@ -29,13 +37,13 @@ function EntryFigure({
   label,
   value,
   detail,
-  isColumn,
+  style,
 }: EntryFigureProps): ReactElement {
   return (
     <FigureHelpButton
       figureId={figureId}
       labelParts={[label, value, detail]}
-      style={isColumn && styles.column}>
+      style={style}>
       <AppText variant="caption" color="onHeaderSecondary">
         {label}
       </AppText>
@@ -51,7 +59,7 @@ function EntryFigure({
 
 type EntryPanelProps = {storedVerdict: StoredVerdict};
 
-/** The entry ceiling and the allocation, side by side when the ceiling fits half the panel. */
+/** The entry ceiling and the allocation, side by side when both fit. */
 export default function EntryPanel({
   storedVerdict,
 }: EntryPanelProps): ReactElement {
@@ -62,8 +70,12 @@ export default function EntryPanel({
   const positionText = usePositionText(storedVerdict);
   const {quote, verdict} = storedVerdict;
   const ceiling = formatTickPrice(verdict.entryCeiling, quote.asset, language);
+  const ceilingWidth =
+    Math.max(ceiling.length * CEILING_CHARACTER_WIDTH, MIN_COLUMN_WIDTH) *
+    fontScale;
   const hasColumns =
-    ceiling.length * WINDOW_WIDTH_PER_CHARACTER * fontScale <= width;
+    ceilingWidth + MIN_COLUMN_WIDTH * fontScale + TOTAL_HORIZONTAL_SPACING <=
+    width;
 
   return (
     <View
@@ -79,7 +91,7 @@ export default function EntryPanel({
         detail={t('verdict.ceilingGap', {
           gap: formatPercent(verdict.entryCeilingGapPct),
         })}
-        isColumn={hasColumns}
+        style={hasColumns && [styles.column, {minWidth: ceilingWidth}]}
       />
       <View style={[styles.divider, {backgroundColor: colors.headerDivider}]} />
       <EntryFigure
@@ -87,7 +99,7 @@ export default function EntryPanel({
         label={t('verdict.allocationLabel')}
         value={formatAllocation(verdict)}
         detail={positionText}
-        isColumn={hasColumns}
+        style={hasColumns && styles.column}
       />
     </View>
   );

@@ -6,7 +6,7 @@ import AppText from '../../components/AppText';
 import GradientBackground from '../../components/GradientBackground';
 import Mascot from '../../components/Mascot/Mascot';
 import theme from '../../constants/theme';
-import {FixedTextSizeContext} from '../../contexts/FixedTextSizeContext';
+import {StaticImageContext} from '../../contexts/StaticImageContext';
 import useLanguage from '../../hooks/useLanguage';
 import {formatAbsoluteQuoteLabel} from '../../i18n/formatQuoteLabel';
 import {getDisplayName} from '../../utils/formatAsset';
@@ -28,7 +28,7 @@ export default function ShareCard({
   const {gradient, color, pose} = DECISION_STYLES[verdict.decision];
 
   return (
-    <FixedTextSizeContext value>
+    <StaticImageContext value>
       <View
         style={[styles.card, {backgroundColor: theme.gradients[gradient][0]}]}>
         <GradientBackground gradient={gradient} />
@@ -76,7 +76,7 @@ export default function ShareCard({
           </AppText>
         </View>
       </View>
-    </FixedTextSizeContext>
+    </StaticImageContext>
   );
 }
 

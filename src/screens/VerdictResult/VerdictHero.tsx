@@ -40,8 +40,12 @@ export default function VerdictHero({
       <EntryPanel storedVerdict={storedVerdict} />
       <View style={styles.notes}>
         <QuoteTimeLabel quote={quote} />
+        {verdict.decision === 'pass' && (
+          <AppText variant="caption" color="onHeaderSecondary">
+            {t('verdict.passNote')}
+          </AppText>
+        )}
         <AppText variant="caption" color="onHeaderSecondary">
-          {verdict.decision === 'pass' && `${t('verdict.passNote')} `}
           {t('common.shortDisclaimer')}
         </AppText>
       </View>

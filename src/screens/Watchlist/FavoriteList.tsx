@@ -39,6 +39,7 @@ export default function FavoriteList(): ReactElement {
         <SwipeableFavorite
           asset={asset}
           hasFailed={failedSymbols.includes(asset.symbol)}
+          isLoading={failure === null}
           isVisible={visibleSymbols.includes(asset.symbol)}
           isFirst={index === 0}
           isLast={index === favorites.length - 1}

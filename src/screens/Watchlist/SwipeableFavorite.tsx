@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -47,6 +47,7 @@ function SwipeableFavorite({
   ...rowProps
 }: SwipeableFavoriteProps): ReactElement {
   const colors = useColors();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   return (
     <View
@@ -58,8 +59,15 @@ function SwipeableFavorite({
       ]}>
       <ReanimatedSwipeable
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
         renderRightActions={() => <RemoveAction asset={rowProps.asset} />}>
-        <View style={[styles.row, {backgroundColor: colors.surface}]}>
+        <View
+          style={[
+            styles.row,
+            isSwiped && styles.swipedRow,
+            {backgroundColor: colors.surface},
+          ]}>
           <FavoriteRow {...rowProps} />
           {!isLast && <Divider />}
         </View>
@@ -83,5 +91,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: theme.radii.card,
   },
   row: {paddingHorizontal: theme.spacing.lg},
+  // Releasing a swipe must not count as a press on the row.
+  swipedRow: {pointerEvents: 'box-only'},
   action: {width: 80, alignItems: 'center', justifyContent: 'center', gap: 2},
 });
