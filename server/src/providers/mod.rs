@@ -19,6 +19,7 @@ use self::naver::NaverProvider;
 use self::sources::{SourceProvider, build_source_providers};
 use self::upbit::UpbitProvider;
 use self::upstream::{UpstreamClient, UpstreamOptions};
+use self::yahoo::YahooProvider;
 use crate::clock::Clock;
 use crate::configuration::{Configuration, UpstreamConfiguration};
 
@@ -58,6 +59,9 @@ pub fn build_market_data_chain(
     if let Some(url) = &upstream.upbit_api_url {
         let client = UpstreamClient::new(url.clone(), options.clone())?;
         providers.push(Arc::new(UpbitProvider::new(client)));
+    }
+    if let Some(url) = &upstream.yahoo_api_url {
+        providers.push(Arc::new(YahooProvider::new(url.clone(), options.clone())?));
     }
     Ok(ProviderChain::new(providers))
 }

@@ -5,5 +5,16 @@
     reason = "a panic in a test helper fails the test"
 )]
 
+mod candles;
+mod database;
+mod directory;
+mod fallback;
+mod macro_data;
+mod movers;
+mod process;
+mod quote;
+mod quote_batch;
+mod sessions;
 mod status;
 mod support;
+mod upstream_faults;

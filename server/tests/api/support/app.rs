@@ -117,6 +117,7 @@ impl TestApp {
         variables.insert("DATABASE_URL".into(), database.url.to_string());
         variables.insert("BIND_ADDRESS".into(), "127.0.0.1:0".into());
         variables.insert("UPSTREAM_REQUESTS_PER_SECOND".into(), "10000".into());
+        variables.insert("RATE_LIMIT_PER_MINUTE".into(), "1000000".into());
         TestAppBuilder {
             upstream: Arc::new(upstream),
             database: Arc::new(database),

@@ -1,7 +1,9 @@
 use std::sync::atomic::{AtomicU32, Ordering};
 
 use diesel::connection::SimpleConnection;
-use diesel::{Connection, PgConnection};
+use diesel::dsl::sql;
+use diesel::sql_types::BigInt;
+use diesel::{Connection, PgConnection, RunQueryDsl};
 use url::Url;
 
 static NEXT_DATABASE_INDEX: AtomicU32 = AtomicU32::new(0);
@@ -21,6 +23,13 @@ impl TestDatabase {
         let mut url = get_server_url();
         url.set_path(&name);
         Self { url, name }
+    }
+
+    /// `table_and_condition` is the SQL after `FROM`.
+    pub fn count_rows(&self, table_and_condition: &str) -> i64 {
+        sql::<BigInt>(&format!("SELECT count(*) FROM {table_and_condition}"))
+            .get_result(&mut self.connect())
+            .unwrap()
     }
 
     pub fn connect(&self) -> PgConnection {

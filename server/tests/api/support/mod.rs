@@ -1,3 +1,7 @@
 pub mod app;
 pub mod clock;
 pub mod database;
+pub mod database_proxy;
+pub mod json;
+pub mod market_mock;
+pub mod server_process;
