@@ -1,6 +1,7 @@
 //! Builders shared by the unit tests.
 
 use chrono::{DateTime, NaiveDate, Utc};
+use proptest::prelude::{Strategy, any, prop_oneof};
 use proptest::test_runner::{Config, RngSeed};
 
 use crate::domain::candle::Candle;
@@ -15,6 +16,17 @@ pub fn build_proptest_config() -> Config {
         failure_persistence: None,
         ..Config::default()
     }
+}
+
+/// Text for a numeric or date field of an upstream row: plausible, extreme or arbitrary.
+pub fn build_field_text_strategy() -> impl Strategy<Value = String> {
+    prop_oneof![
+        "-?[0-9]{1,3}(,[0-9]{3})?(\\.[0-9]{1,4})?",
+        any::<f64>().prop_map(|number| format!("{number:e}")),
+        "[0-9]{4}-0[1-9]-[0-3][0-9]T[01][0-9]:00:00[+-][01][0-9]:00",
+        "[+-]?[0-9]{4,6}0[1-9][0-3][0-9]",
+        "\\PC{0,12}",
+    ]
 }
 
 pub fn parse_time(rfc_3339_text: &str) -> DateTime<Utc> {

@@ -17,17 +17,17 @@ pub const HALTED_SYMBOL: &str = "001570";
 /// Symbol, English name, Korean name, market and prices, the largest asset first.
 #[rustfmt::skip]
 const NAMED_ASSETS: [(&str, &str, &str, Market, PricePath); 18] = [
-    ("NVDA", "NVIDIA Corporation", "엔비디아", Nasdaq, PricePath::new(184.2, RISING, 2.4, 2.6)),
-    ("AAPL", "Apple Inc.", "애플", Nasdaq, PricePath::new(255.4, RISING, 1.4, 0.5)),
-    ("MSFT", "Microsoft Corporation", "마이크로소프트", Nasdaq, PricePath::new(512.3, RECOVERING, 1.2, -0.7)),
+    ("NVDA", "NVIDIA", "엔비디아", Nasdaq, PricePath::new(184.2, RISING, 2.4, 2.6)),
+    ("AAPL", "Apple", "애플", Nasdaq, PricePath::new(255.4, RISING, 1.4, 0.5)),
+    ("MSFT", "Microsoft", "마이크로소프트", Nasdaq, PricePath::new(512.3, RECOVERING, 1.2, -0.7)),
     ("BTC-KRW", "Bitcoin", "비트코인", Crypto, BITCOIN_PATH),
     ("BTC-USD", "Bitcoin", "비트코인", Crypto, PricePath { previous_close: 112_400.0, ..BITCOIN_PATH }),
-    ("TSLA", "Tesla, Inc.", "테슬라", Nasdaq, PricePath::new(318.6, FALLING, 2.9, -3.4)),
-    ("BRK-B", "Berkshire Hathaway Inc. Class B", "버크셔 해서웨이 Class B", Nyse, PricePath::new(496.1, RISING, 0.9, 0.3)),
+    ("TSLA", "Tesla", "테슬라", Nasdaq, PricePath::new(318.6, FALLING, 2.9, -3.4)),
+    ("BRK-B", "Berkshire Hathaway Class B", "버크셔 해서웨이 Class B", Nyse, PricePath::new(496.1, RISING, 0.9, 0.3)),
     ("SPCX", "SpaceX", "스페이스X", Nasdaq, PricePath { close_count: 140, ..PricePath::new(162.5, RISING, 2.6, 0.6) }),
     ("005930", "Samsung Electronics", "삼성전자", Kospi, PricePath::new(88_400.0, RECOVERING, 1.8, 1.2)),
     ("ETH-KRW", "Ethereum", "이더리움", Crypto, PricePath::new(5_920_000.0, RECOVERING, 3.1, -1.1)),
-    ("KO", "The Coca-Cola Company", "코카콜라", Nyse, PricePath::new(66.8, FLAT, 0.9, -1.3)),
+    ("KO", "Coca-Cola", "코카콜라", Nyse, PricePath::new(66.8, FLAT, 0.9, -1.3)),
     ("000660", "SK hynix", "SK하이닉스", Kospi, PricePath::new(392_000.0, RISING, 2.7, 1.5)),
     ("USDT-KRW", "Tether", "테더", Crypto, PricePath::new(1_402.0, FLAT, 0.02, 0.0)),
     ("035720", "Kakao", "카카오", Kospi, PricePath::new(59_600.0, FALLING, 2.2, -0.8)),
@@ -95,8 +95,11 @@ pub fn get_series_path(series_id: SeriesId) -> PricePath {
 
 /// The first ranks of each list are extreme moves, the next unusual, and the rest ordinary.
 fn build_fictional_asset(market: Market, sign: f64, list_index: usize, rank: usize) -> SampleAsset {
-    let (brand, brand_ko) = FICTIONAL_BRANDS[(rank * 7 + list_index * 3) % FICTIONAL_BRANDS.len()];
-    let (industry, industry_ko) = FICTIONAL_INDUSTRIES[list_index];
+    let brand_index = (rank * 7 + list_index * 3) % FICTIONAL_BRANDS.len();
+    let (brand, brand_ko) = FICTIONAL_BRANDS[brand_index];
+    // A brand has a different industry in each of the ten lists, so names and tickers are unique.
+    let (industry, industry_ko) =
+        FICTIONAL_INDUSTRIES[(brand_index + list_index) % FICTIONAL_INDUSTRIES.len()];
     let mut random = build_random_generator((list_index, rank));
     let (symbol, name_ko, previous_close) = match market.exchange() {
         Exchange::Krx => (

@@ -7,14 +7,18 @@
 )]
 
 mod explainer;
+mod market_data;
+mod z_scores;
 
 use std::path::PathBuf;
 
 /// `sample_path` is relative to the `samples` directory.
 fn read_sample(sample_path: &str) -> Vec<u8> {
+    read_shared_file(&format!("samples/{sample_path}"))
+}
+
+fn read_shared_file(relative_path: &str) -> Vec<u8> {
     let shared_directory = std::env::var_os("SHARED_DIRECTORY").expect("SHARED_DIRECTORY is set");
-    let path = PathBuf::from(shared_directory)
-        .join("samples")
-        .join(sample_path);
+    let path = PathBuf::from(shared_directory).join(relative_path);
     std::fs::read(&path).unwrap_or_else(|error| panic!("cannot read {}: {error}", path.display()))
 }

@@ -232,3 +232,46 @@ fn split_into_periods(dates: DateRange) -> Vec<DateRange> {
         })
         .collect()
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+    use serde_json::json;
+
+    use super::*;
+    use crate::test_support::{build_field_text_strategy, build_proptest_config, parse_date};
+
+    #[test]
+    fn index_row_before_the_open_has_no_close() {
+        let row = json!({"localDate": "20270108", "openPrice": 0, "closePrice": 3000});
+
+        assert_eq!(
+            serde_json::from_value::<ChartRow>(row).unwrap().to_close(),
+            None
+        );
+    }
+
+    proptest! {
+        #![proptest_config(build_proptest_config())]
+
+        #[test]
+        fn any_row_gives_a_finite_close_or_none([date, price] in prop::array::uniform2(build_field_text_strategy())) {
+            let chart_row: ChartRow = serde_json::from_value(json!({"localDate": date, "closePrice": 1})).unwrap();
+            let series_row = SeriesRow { local_traded_at: date, close_price: Some(price) };
+
+            prop_assert!([chart_row.to_close(), series_row.to_close()].iter().flatten().all(|row| row.close.is_finite()));
+        }
+
+        #[test]
+        fn periods_cover_each_date_once(day_count in 0..2000_u64) {
+            let start = parse_date("2022-01-01");
+            let end = start + Days::new(day_count);
+
+            let dates = split_into_periods(DateRange { start, end })
+                .into_iter()
+                .flat_map(|period| period.start.iter_days().take_while(move |date| *date <= period.end));
+
+            prop_assert!(dates.eq(start.iter_days().take_while(|date| *date <= end)));
+        }
+    }
+}

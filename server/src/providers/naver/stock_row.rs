@@ -208,7 +208,9 @@ mod tests {
     use serde_json::{Value, json};
 
     use super::*;
-    use crate::test_support::build_proptest_config;
+    use crate::domain::calendar::TradingCalendar;
+    use crate::domain::price::PriceSnapshot;
+    use crate::test_support::{build_field_text_strategy, build_proptest_config, parse_time};
 
     fn parse_row(row: Value) -> StockRow {
         serde_json::from_value(row).unwrap()
@@ -273,6 +275,40 @@ mod tests {
         #[test]
         fn parsed_number_is_finite(text in "\\PC{0,8}|[-+]?[0-9,.]{0,8}(e[0-9]{1,4})?") {
             prop_assert!(parse_number(&text).is_none_or(f64::is_finite));
+        }
+
+        #[test]
+        fn any_row_gives_a_finite_change_or_none(
+            [price, change, change_pct, time] in prop::array::uniform4(build_field_text_strategy()),
+            status in "OPEN|CLOSE|PREOPEN|X",
+        ) {
+            let quotes = [time.as_str(), "2027-01-08T11:00:00+09:00"].into_iter().filter_map(|time| {
+                let row = json!({
+                    "closePrice": price, "compareToPreviousClosePrice": change,
+                    "fluctuationsRatio": change_pct, "localTradedAt": time, "marketStatus": status,
+                });
+                parse_row(row).to_quote(Symbol::parse("005930").unwrap())
+            });
+            let (calendar, now) = (TradingCalendar::default(), parse_time("2027-01-08T03:00:00Z"));
+
+            for snapshot in quotes.filter_map(|quote| PriceSnapshot::from_provider_quote(&quote, &calendar, now)) {
+                let change_pct = snapshot.previous_close.map(|close| calculate_change_pct(close, snapshot.price));
+                prop_assert!(change_pct.is_none_or(f64::is_finite) && snapshot.as_of <= now);
+            }
+        }
+
+        #[test]
+        fn any_row_gives_a_canonical_symbol_or_no_entry(
+            code in "[A-Z]{1,4}( PR[A-Z]| [A-Z])?|\\PC{0,8}",
+            name in "\\PC{0,20}",
+            market_cap in build_field_text_strategy(),
+        ) {
+            let row = parse_row(json!({"symbolCode": code, "stockName": name, "marketValueRaw": market_cap}));
+
+            if let Some(entry) = row.to_entry(Market::Nyse) {
+                prop_assert_eq!(&Symbol::parse(entry.symbol().as_str()).unwrap(), entry.symbol());
+                prop_assert!(entry.size_usd.is_finite());
+            }
         }
     }
 }

@@ -216,3 +216,26 @@ fn parse_retry_after(headers: &HeaderMap, now: DateTime<Utc>) -> Option<TimeDelt
         Err(_) => Some(DateTime::parse_from_rfc2822(text).ok()?.to_utc() - now),
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::build_proptest_config;
+
+    proptest! {
+        #![proptest_config(build_proptest_config())]
+
+        #[test]
+        fn any_retry_after_pauses_a_host_for_at_most_a_day(text in "[0-9]{1,22}|0[1-9] Jan [0-9]{4} 00:00:00 GMT|[ -~]{0,30}") {
+            let now = DateTime::UNIX_EPOCH;
+            let headers = HeaderMap::from_iter([(RETRY_AFTER, text.parse().unwrap())]);
+            let breaker = CircuitBreaker::default();
+
+            breaker.open(now, parse_retry_after(&headers, now).unwrap_or_default());
+
+            prop_assert!(breaker.is_open(now) && !breaker.is_open(now + TimeDelta::days(1)));
+        }
+    }
+}
