@@ -6,11 +6,15 @@
 )]
 
 mod candles;
+mod configuration;
 mod database;
 mod directory;
+mod explainer;
 mod fallback;
+mod limits;
 mod macro_data;
 mod movers;
+mod privacy;
 mod process;
 mod quote;
 mod quote_batch;
