@@ -15,6 +15,8 @@ import {getQuotes} from './requests';
 import type {QuotesResponse} from './types';
 import useFailure from './useFailure';
 
+type ResponseMarks = {failedSymbols: string[]; isStale: boolean};
+
 type WatchlistQuotes = {
   /** The symbols that failed alone in the last reply. */
   failedSymbols: string[];
@@ -36,12 +38,30 @@ function hasEverySymbol(
   );
 }
 
+function getResponseMarks(
+  response: QuotesResponse | null,
+  symbols: readonly string[],
+): ResponseMarks {
+  const {quotes = [], failures = []} = response ?? {};
+  return {
+    failedSymbols: failures.map(({symbol}) => symbol),
+    isStale: quotes.some(
+      ({symbol, status, isStale}) =>
+        isStale && status === 'active' && symbols.includes(symbol),
+    ),
+  };
+}
+
 /** Refreshes the saved quotes of all favorites with one request. Rows read them from the store. */
 export function useWatchlistQuotes(): WatchlistQuotes {
   const {httpClient} = useServices();
   const dispatch = useAppDispatch();
   const symbols = useAppSelector(selectFavoriteSymbols);
-  const {data, error, refetch} = useQuery<QuotesResponse | null>({
+  const {data, error, refetch} = useQuery<
+    QuotesResponse | null,
+    Error,
+    ResponseMarks
+  >({
     ...STORE_BACKED_OPTIONS,
     // The key omits the symbols, so removing a favorite keeps the other rows' marks and costs no request.
     queryKey: ['watchlistQuotes'],
@@ -50,6 +70,8 @@ export function useWatchlistQuotes(): WatchlistQuotes {
       dispatch(saveQuotes(response.quotes));
       return response;
     },
+    // Without the prices in the result, a new price re-renders its row and not the list.
+    select: response => getResponseMarks(response, symbols),
     enabled: useIsFocused() && symbols.length > 0,
     staleTime: ({state}) =>
       state.data && hasEverySymbol(state.data, symbols)
@@ -59,16 +81,10 @@ export function useWatchlistQuotes(): WatchlistQuotes {
       response && hasEverySymbol(response, symbols) ? response.quotes : [],
     ),
   });
-  const isStale = data?.quotes.some(
-    quote =>
-      quote.isStale &&
-      quote.status === 'active' &&
-      symbols.includes(quote.symbol),
-  );
 
   return {
-    failedSymbols: data?.failures.map(({symbol}) => symbol) ?? [],
-    failure: useFailure(error, isStale),
+    failedSymbols: data?.failedSymbols ?? [],
+    failure: useFailure(error, data?.isStale),
     refetch,
   };
 }

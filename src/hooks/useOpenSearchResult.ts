@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {Keyboard} from 'react-native';
 
 import type {Asset} from '../api/types';
@@ -12,9 +13,12 @@ export default function useOpenSearchResult(
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
-  return asset => {
-    Keyboard.dismiss();
-    dispatch(addRecentSearch(asset));
-    navigation.navigate(routeName, {asset});
-  };
+  return useCallback(
+    asset => {
+      Keyboard.dismiss();
+      dispatch(addRecentSearch(asset));
+      navigation.navigate(routeName, {asset});
+    },
+    [dispatch, navigation, routeName],
+  );
 }
