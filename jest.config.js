@@ -1,3 +1,6 @@
+// One zone on every machine. West of UTC, a date that passes through local time moves back a day.
+process.env.TZ = 'America/New_York';
+
 /** Name prefixes of the packages that are published as ES modules, JSX or Flow. */
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@react-native',

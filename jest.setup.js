@@ -1,5 +1,8 @@
 const {format} = require('node:util');
 
+/** Reanimated logs this in development whenever reduced motion is on. */
+const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
+
 // test/device.ts controls these three modules.
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
@@ -16,8 +19,6 @@ jest.mock(
 );
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
-require('react-native-reanimated').setUpTests();
-
 // Tests pass an HTTP client with a stand-in adapter; any other request is a bug.
 global.fetch = url =>
   Promise.reject(new Error(`unexpected network request to ${url}`));
@@ -25,8 +26,13 @@ global.fetch = url =>
 // A warning, such as React's about a missing act(), fails the test that caused it.
 const consoleMessages = [];
 console.error = console.warn = (...args) => {
-  consoleMessages.push(format(...args));
+  const message = format(...args);
+  if (!message.startsWith(REDUCED_MOTION_NOTICE)) {
+    consoleMessages.push(message);
+  }
 };
+
+require('react-native-reanimated').setUpTests();
 
 afterEach(() => {
   jest.clearAllMocks();

@@ -8,6 +8,11 @@ import {advanceTime, flushUpdates} from './time';
 
 type Name = string | RegExp;
 
+export const CHART_WIDTH = 320;
+const ROW_HEIGHT = 60;
+/** Covers FlatList's batching and the list's minimum view time. */
+const VIEWABILITY_DELAY_MS = 250;
+
 /** Calls `callback` as the platform would, and completes the updates that follow. */
 export async function runAndFlush<Result>(
   callback: () => Result,
@@ -89,6 +94,31 @@ export async function sendLayout(
   await sendEvent(element, 'layout', {
     nativeEvent: {layout: {x: 0, y: 0, ...size}},
   });
+}
+
+export async function layOutChart(): Promise<void> {
+  const chart = screen.getByLabelText(/^Price chart/);
+  await sendLayout(chart, {width: CHART_WIDTH, height: 200});
+}
+
+/** Lays out the watchlist with 60-point rows, of which the first `visibleRowCount` are in view. */
+export async function layOutWatchlist(visibleRowCount: number): Promise<void> {
+  const width = 390;
+  screen.getAllByTestId(/^favorite-(?!list)/).forEach((row, index) => {
+    const layout = {x: 0, y: index * ROW_HEIGHT, width, height: ROW_HEIGHT};
+    fireEvent(findListCell(row), 'layout', {nativeEvent: {layout}});
+  });
+  await sendLayout(screen.getByTestId('favorite-list'), {
+    width,
+    height: visibleRowCount * ROW_HEIGHT,
+  });
+  await advanceTime(VIEWABILITY_DELAY_MS);
+}
+
+/** FlatList's cell is the ancestor that tracks both the layout and the focus of a row. */
+function findListCell(element: ReactTestInstance): ReactTestInstance {
+  const {onLayout, onFocusCapture} = element.props;
+  return onLayout && onFocusCapture ? element : findListCell(element.parent!);
 }
 
 export function getShareCard(): ReactTestInstance {

@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './animations';
 export * from './builders';
 export * from './device';
 export * from './queries';

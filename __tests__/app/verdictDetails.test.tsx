@@ -28,7 +28,7 @@ import {
   shareVerdict,
 } from '../../test';
 
-describe('time label', () => {
+describe('on a phone in New York, the time label', () => {
   const samsung = {asset: buildKoreanAsset(), price: 70_000};
 
   test.each([
@@ -42,7 +42,7 @@ describe('time label', () => {
       buildQuote({...samsung, isAfterMarket: true}),
     ],
     ['Jan 7 · as of close', buildClosedQuote()],
-    [/^As of \d+:\d\d [AP]M$/, buildQuote({asset: buildCoinAsset()})],
+    ['As of 10:42 AM', buildQuote({asset: buildCoinAsset()})],
   ])('reads %s', async (label, quote) => {
     api.setAsset(quote);
     await renderApp();
