@@ -31,13 +31,13 @@ defineScreenshot('home-error', async ({app, api}) => {
   return app.getText(app.t('errors.unavailable.title'));
 });
 
-defineScreenshot('home-offline', async ({app, page}) => {
+defineScreenshot('home-offline', async ({app, api}) => {
   await app.launch({favorites: ['NVDA']});
   await page
     .getByTestId('favorite-NVDA')
     .getByText(app.t('decisions.buy'))
     .waitFor();
-  await page.context().setOffline(true);
+  await api.disconnect();
   return app.getText(app.t('errors.offline.title'));
 });
 
@@ -75,9 +75,9 @@ defineScreenshot('search-suggestions', async ({app}) => {
   return app.getText(app.t('search.suggestions'));
 });
 
-defineScreenshot('search-offline', async ({app, page}) => {
+defineScreenshot('search-offline', async ({app, api}) => {
   await app.launch();
-  await page.context().setOffline(true);
+  await api.disconnect();
   await app.getSearchField().fill('apple');
   return app.getText(app.t('search.offline'));
 });

@@ -68,9 +68,9 @@ defineScreenshot('movers-error', async ({app, api}) => {
   return app.getText(app.t('common.tryAgain'));
 });
 
-defineScreenshot('movers-offline', async ({app, page}) => {
+defineScreenshot('movers-offline', async ({app, api}) => {
   await app.launch();
-  await page.context().setOffline(true);
+  await api.disconnect();
   await app.selectTab('Movers');
   return app.getText(app.t('common.tryAgain'));
 });
@@ -135,10 +135,10 @@ defineScreenshot('move-loading', async ({app, api, page}) => {
   return page.getByRole('progressbar');
 });
 
-defineScreenshot('move-stale', async ({app, page}) => {
+defineScreenshot('move-stale', async ({app, api, page}) => {
   await launchMoveDetail(app, 'ETH-KRW');
   await app.getText(app.t('move.gaugeTitle')).waitFor();
-  await page.context().setOffline(true);
+  await api.disconnect();
   return page.getByRole('alert');
 });
 
@@ -148,10 +148,10 @@ defineScreenshot('move-error', async ({app, api}) => {
   return app.getText(app.t('common.tryAgain'));
 });
 
-defineScreenshot('move-offline', async ({app, page}) => {
+defineScreenshot('move-offline', async ({app, api, page}) => {
   await launchMovers(app);
   await page.getByTestId('mover').first().waitFor();
-  await page.context().setOffline(true);
+  await api.disconnect();
   await page.getByTestId('mover').first().click();
   return app.getText(app.t('errors.offline.title'));
 });
@@ -171,10 +171,10 @@ defineScreenshot('browser-loaded', async ({app, page}) => {
   return page.getByRole('heading', {name: 'example.com'});
 });
 
-defineScreenshot('browser-failed', async ({app, page}) => {
+defineScreenshot('browser-failed', async ({app, api, page}) => {
   await launchMoveDetail(app, 'NVDA');
   await page.getByTestId('summary').waitFor();
-  await page.context().setOffline(true);
+  await api.disconnect();
   await page.getByRole('link').first().click();
   return app.getText(app.t('browser.failedTitle'));
 });

@@ -69,10 +69,10 @@ defineScreenshot('watchlist-failed-and-delisted', async ({app, api}) => {
   return app.getText(app.t('tradingStatus.delisted'));
 });
 
-defineScreenshot('watchlist-offline-swipe-undo', async ({app, page}) => {
+defineScreenshot('watchlist-offline-swipe-undo', async ({app, api, page}) => {
   await launchWatchlist(app);
   await getRow(app, 'NVDA').getByText(app.t('decisions.buy')).waitFor();
-  await page.context().setOffline(true);
+  await api.disconnect();
   await swipeLeft(getRow(app, 'NVDA'));
   await page.getByTestId('remove-NVDA').click();
   await swipeLeft(getRow(app, '247540'));

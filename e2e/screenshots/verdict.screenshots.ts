@@ -88,8 +88,7 @@ defineFullScreenshot('verdict-expired-offline', async ({app, api, page}) => {
   await app.openVerdict('BTC-KRW');
   await page.getByTestId('decision').waitFor();
   await app.pressButton(app.t('common.back'));
-  await api.restoreRequests();
-  await page.context().setOffline(true);
+  await api.disconnect();
   await page.clock.setSystemTime(Date.now() + 3 * 60 * 60_000);
   await app.pressButton(/^(Bitcoin|비트코인)$/);
   return app.getText(app.t('errors.offline.description'));
@@ -101,9 +100,9 @@ defineScreenshot('verdict-loading', async ({app, api, page}) => {
   return page.getByRole('progressbar');
 });
 
-defineScreenshot('verdict-offline', async ({app, page}) => {
+defineScreenshot('verdict-offline', async ({app, api}) => {
   await app.launch({recentSearches: ['TSLA']});
-  await page.context().setOffline(true);
+  await api.disconnect();
   await app.pressButton(/Tesla|테슬라/);
   return app.getText(app.t('common.tryAgain'));
 });

@@ -34,6 +34,16 @@ export class ApiInterceptor {
     await this.intercept(path, () => {});
   }
 
+  /** Puts the browser offline, with its HTTP cache out of reach too. */
+  async disconnect() {
+    await this.intercept('/', route => route.abort('internetdisconnected'));
+    await this.page.context().setOffline(true);
+    // NetInfo listens to this event, which Chromium does not always send when it emulates being offline.
+    await this.page.evaluate(
+      "navigator.connection.dispatchEvent(new Event('change'))",
+    );
+  }
+
   async restoreRequests() {
     await this.page.unrouteAll({behavior: 'ignoreErrors'});
   }

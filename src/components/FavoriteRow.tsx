@@ -30,6 +30,8 @@ export type FavoriteRowProps = {
   /** Whether a missing price may still arrive. */
   isLoading: boolean;
   isVisible: boolean;
+  /** Releasing a swipe, or pressing the row to close it, does not open the asset. */
+  isSwiped?: boolean;
 };
 
 export default function FavoriteRow({
@@ -37,6 +39,7 @@ export default function FavoriteRow({
   hasFailed,
   isLoading,
   isVisible,
+  isSwiped = false,
 }: FavoriteRowProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
@@ -56,7 +59,9 @@ export default function FavoriteRow({
       testID={`favorite-${asset.symbol}`}
       accessibilityActions={[{name: 'delete', label: t('watchlist.remove')}]}
       onAccessibilityAction={removeFromWatchlist}
-      onPress={() => navigation.navigate('MoveDetail', {asset})}
+      onPress={
+        isSwiped ? undefined : () => navigation.navigate('MoveDetail', {asset})
+      }
       style={[styles.row, isLargeText && styles.stackedRow]}>
       {hasMonogram && <IconBadge monogramOf={name} />}
       <View style={[styles.names, !isLargeText && styles.fill]}>

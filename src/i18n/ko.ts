@@ -208,8 +208,8 @@ export const ko: Strings = {
       pass: '1년 최고가보다 {{distance}} 낮지만 그것만으로는 부족해요. 느긋하게 기다리세요.',
     },
     low_discount: {
-      buy: '1년 최고가와 10% 이내라 안전마진이 없어요. 진입 상한을 꼭 지키세요.',
-      pass: '1년 최고가와 10% 이내라 안전마진이 없어요. 기다려도 늦지 않아요.',
+      buy: '1년 최고가에 가까워 안전마진이 없어요. 진입 상한을 꼭 지키세요.',
+      pass: '1년 최고가에 가까워 안전마진이 없어요. 기다려도 늦지 않아요.',
     },
   },
   chart: {
@@ -311,8 +311,8 @@ export const ko: Strings = {
     summaryUnavailable: '요약을 불러오지 못했어요',
     summaryUnavailableDetail: '아래 출처는 바로 볼 수 있어요.',
     citation: '출처 {{number}}: {{title}}',
-    noNews: '뚜렷한 뉴스가 없어요. 시장 전체의 움직임일 수 있어요',
-    noNewsDetail: '최근 관련 기사를 찾지 못했어요.',
+    noNews: '뚜렷한 뉴스가 없어요',
+    noNewsDetail: '시장 전체의 움직임일 수 있어요.',
     regimeCaption: '50일선 기준 시장 흐름',
     newsFailed: '뉴스를 불러오지 못했어요',
     newsFailedDetail: '지금 보여드리지 못하는 소식이 있을 수 있어요.',
@@ -374,8 +374,8 @@ export const ko: Strings = {
     currency: '통화',
     cashPlaceholder: {KRW: '예: 500만', USD: '예: 10,000'},
     cashHint: '금액을 넣으면 매수 진단에서 몇 주인지도 알려드려요.',
-    cashSaved: '{{amount}} 저장했어요',
-    cashKept: '저장된 금액: {{amount}}',
+    cashSaved: '저장된 금액: {{amount}}',
+    cashKept: '기존 금액 {{amount}} 그대로 저장돼 있어요',
     cashErrors: {
       not_a_number:
         '금액으로 읽을 수 없어요. 2,500이나 500만처럼 입력해 주세요.',

@@ -62,13 +62,8 @@ function SwipeableFavorite({
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
         onSwipeableClose={() => setIsSwiped(false)}
         renderRightActions={() => <RemoveAction asset={rowProps.asset} />}>
-        <View
-          style={[
-            styles.row,
-            isSwiped && styles.swipedRow,
-            {backgroundColor: colors.surface},
-          ]}>
-          <FavoriteRow {...rowProps} />
+        <View style={[styles.row, {backgroundColor: colors.surface}]}>
+          <FavoriteRow {...rowProps} isSwiped={isSwiped} />
           {!isLast && <Divider />}
         </View>
       </ReanimatedSwipeable>
@@ -91,7 +86,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: theme.radii.card,
   },
   row: {paddingHorizontal: theme.spacing.lg},
-  // Releasing a swipe must not count as a press on the row.
-  swipedRow: {pointerEvents: 'box-only'},
+
   action: {width: 80, alignItems: 'center', justifyContent: 'center', gap: 2},
 });
