@@ -3,7 +3,11 @@ import type {ApiInterceptor} from '../support/ApiInterceptor';
 import type {AppDriver} from '../support/AppDriver';
 import {expect, test} from '../support/fixtures';
 
-const SAFE_AREA_INSETS = {top: 47, bottom: 34};
+/** A 320-point phone has a plain status bar and no home indicator. */
+const SAFE_AREA_INSETS = {
+  narrow: {top: 20, bottom: 0},
+  regular: {top: 47, bottom: 34},
+};
 /** Time for late cards and the last layout pass after the awaited element appears. */
 const SETTLE_DELAY_MS = 500;
 
@@ -40,7 +44,10 @@ export function defineScreenshot(
   test(name, async ({app, api, page}) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: SAFE_AREA_INSETS,
+      insets:
+        SAFE_AREA_INSETS[
+          page.viewportSize()!.width === 320 ? 'narrow' : 'regular'
+        ],
     });
 
     await expect((await scenario({app, api, page})).first()).toBeVisible();

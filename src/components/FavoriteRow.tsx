@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Asset} from '../api/types';
 import theme from '../constants/theme';
 import useFavoriteActions from '../hooks/useFavoriteActions';
 import useIsLargeText from '../hooks/useIsLargeText';
+import useIsNarrowWindow from '../hooks/useIsNarrowWindow';
 import useLanguage from '../hooks/useLanguage';
 import {selectQuote, useAppSelector} from '../store';
 import {getDisplayName, getTicker} from '../utils/formatAsset';
@@ -20,8 +21,6 @@ import IconBadge from './IconBadge';
 import Skeleton from './Skeleton';
 import Sparkline from './Sparkline';
 import PressableButton from './PressableButton';
-
-const MIN_WINDOW_WIDTH_FOR_MONOGRAM = 375;
 
 export type FavoriteRowProps = {
   asset: Asset;
@@ -45,9 +44,7 @@ export default function FavoriteRow({
   const language = useLanguage();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const hasMonogram =
-    useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_MONOGRAM &&
-    !isLargeText;
+  const hasMonogram = !useIsNarrowWindow() && !isLargeText;
   const {removeFromWatchlist} = useFavoriteActions(asset);
   const quote = useAppSelector(state => selectQuote(state, asset.symbol));
   const name = getDisplayName(asset, language);

@@ -37,8 +37,8 @@ export default function GradientHeader({
 const styles = StyleSheet.create({
   header: {
     overflow: 'hidden',
-    paddingHorizontal: 20,
-    paddingBottom: 20,
+    paddingHorizontal: theme.spacing.header,
+    paddingBottom: theme.spacing.header,
     borderBottomLeftRadius: theme.radii.header,
     borderBottomRightRadius: theme.radii.header,
   },

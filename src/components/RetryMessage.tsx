@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import theme from '../constants/theme';
 import useIsLargeText from '../hooks/useIsLargeText';
+import useIsNarrowWindow from '../hooks/useIsNarrowWindow';
 import Button from './Button';
 import IconMessage from './IconMessage';
 
@@ -22,7 +23,8 @@ export default function RetryMessage({
   onRetry,
 }: RetryMessageProps): ReactElement {
   const {t} = useTranslation();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowWindow() || isLargeText;
   const button = (
     <Button
       title={t('common.retry')}

@@ -55,7 +55,8 @@ export const tabContentStyle = {
 const styles = StyleSheet.create({
   screen: {flex: 1},
   header: {
-    paddingLeft: 20,
+    gap: 2,
+    paddingLeft: theme.spacing.header,
     paddingRight: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
   },

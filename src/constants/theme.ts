@@ -100,7 +100,7 @@ const theme = {
   },
   gradientAngle: 160,
 
-  spacing: {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32},
+  spacing: {xs: 4, sm: 8, md: 12, lg: 16, header: 20, xl: 24},
   radii: {badge: 6, control: 14, card: 20, header: 28, pill: 999},
   sizes: {button: 52, touchTarget: 44, iconBadge: 40},
   pressedOpacity: 0.6,

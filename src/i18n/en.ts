@@ -157,7 +157,7 @@ export const en = {
     shortHistory: 'Short history',
     shortHistoryNote:
       'With under 200 days of prices, the score skips the 200-day average.',
-    expired: 'Expired · from {{age}}',
+    expired: 'Expired · {{age}}',
     extremeTitle: 'The latest move is extreme',
     extremeDescription:
       'It is {{multiple}}× the usual daily move. Find out why before you act.',
@@ -325,8 +325,8 @@ export const en = {
     sourceKinds: {news: 'News', disclosure: 'Disclosure'},
     gaugeTitle: 'How big is this move?',
     gaugeCaption: 'its usual daily move',
-    gaugeDetail:
-      'It usually moves about {{usualMove}} a day (z-score {{zScore}})',
+    usualMove: 'It usually moves about {{percent}} a day',
+    zScore: 'z-score {{zScore}}',
     gaugeLabel: '{{multiple}} times its usual daily move',
     noZScore: 'No usual range to compare with',
     noZScoreDetail: 'This takes at least 20 trading days of changing prices.',

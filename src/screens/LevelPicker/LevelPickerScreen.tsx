@@ -15,16 +15,18 @@ import useLanguage from '../../hooks/useLanguage';
 import {completeOnboarding, setCashCurrency, useAppDispatch} from '../../store';
 import LevelOption from './LevelOption';
 
-/** Below this window height, a smaller mascot leaves room for the options. */
-const MIN_TALL_WINDOW_HEIGHT = 760;
+/** In points at the default text size. A shorter window drops the mascot to leave room for the options. */
+const MIN_HEIGHT_FOR_MASCOT = 740;
 
 export default function LevelPickerScreen(): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const hasMascot = height / fontScale >= MIN_HEIGHT_FOR_MASCOT;
   const [selectedLevel, setSelectedLevel] = useState<Level>('beginner');
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function finishOnboarding(): void {
     dispatch(setCashCurrency(language === 'ko' ? 'KRW' : 'USD'));
@@ -33,7 +35,12 @@ export default function LevelPickerScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <ScrollView bounces={false}>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={event =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > 0)
+        }>
         <GradientHeader style={styles.header}>
           <AppText
             weight="semiBold"
@@ -47,12 +54,14 @@ export default function LevelPickerScreen(): ReactElement {
           <AppText color="onHeaderSecondary">
             {t('levelPicker.subhead')}
           </AppText>
-          <Mascot
-            pose="thumbsUp"
-            width={isTallWindow ? 180 : 110}
-            isReacting
-            style={styles.mascot}
-          />
+          {hasMascot && (
+            <Mascot
+              pose="thumbsUp"
+              width={176}
+              isReacting
+              style={styles.mascot}
+            />
+          )}
         </GradientHeader>
         <View
           role="radiogroup"
@@ -71,6 +80,9 @@ export default function LevelPickerScreen(): ReactElement {
           ))}
         </View>
       </ScrollView>
+      {isScrolled && (
+        <View style={[styles.statusBarFill, {height: insets.top}]} />
+      )}
       <View
         style={[
           styles.footer,
@@ -85,9 +97,16 @@ export default function LevelPickerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  header: {gap: 6, paddingBottom: 0},
+  header: {gap: 6},
+  statusBarFill: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: theme.gradients.brand[0],
+  },
   appName: {marginTop: theme.spacing.xs},
-  mascot: {alignSelf: 'center'},
+  mascot: {alignSelf: 'center', marginBottom: -theme.spacing.header},
   options: {padding: theme.spacing.lg, gap: theme.spacing.sm},
   question: {margin: theme.spacing.xs},
   footer: {

@@ -37,10 +37,10 @@ export default function GaugeCard({
   }
 
   const multiple = formatMoveMultiple(zScore);
-  const detail = t('move.gaugeDetail', {
-    usualMove: formatPercent(dailyChangeStdDevPct),
-    zScore: formatZScore(zScore),
+  const usualMove = t('move.usualMove', {
+    percent: formatPercent(dailyChangeStdDevPct),
   });
+  const zScoreText = t('move.zScore', {zScore: formatZScore(zScore)});
 
   return (
     <Card
@@ -48,7 +48,7 @@ export default function GaugeCard({
       accessory={<MoveSizeBadge moveSize={moveSize} />}>
       <FigureHelpButton
         figureId="zScore"
-        labelParts={[t('move.gaugeLabel', {multiple}), detail]}
+        labelParts={[t('move.gaugeLabel', {multiple}), usualMove, zScoreText]}
         style={styles.content}>
         <Gauge zScore={zScore}>
           <AppText variant="screenTitle">{`${multiple}×`}</AppText>
@@ -56,9 +56,12 @@ export default function GaugeCard({
             {t('move.gaugeCaption')}
           </AppText>
         </Gauge>
-        <View style={styles.detail}>
-          <AppText variant="caption" color="textSecondary" align="center">
-            {detail}
+        <AppText align="center" style={styles.usualMove}>
+          {usualMove}
+        </AppText>
+        <View style={styles.zScore}>
+          <AppText variant="caption" color="textSecondary">
+            {zScoreText}
           </AppText>
           <Icon name="information-circle-outline" size={15} />
         </View>
@@ -68,9 +71,9 @@ export default function GaugeCard({
 }
 
 const styles = StyleSheet.create({
-  content: {alignItems: 'center', gap: theme.spacing.md},
-  detail: {
-    maxWidth: '100%',
+  content: {alignItems: 'center', gap: 2},
+  usualMove: {marginTop: theme.spacing.md},
+  zScore: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.xs,

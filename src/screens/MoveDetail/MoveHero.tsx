@@ -14,7 +14,7 @@ import theme from '../../constants/theme';
 import useLanguage from '../../hooks/useLanguage';
 import {formatPrice, formatPriceChange} from '../../utils/formatNumber';
 
-const SPARKLINE_SHARE_OF_WINDOW = 0.24;
+const SPARKLINE_SHARE_OF_WINDOW = 0.22;
 
 type MoveHeroProps = {quote: Quote};
 
@@ -80,6 +80,8 @@ export function MoveHeroSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   hero: {gap: theme.spacing.xs, paddingTop: theme.spacing.xs},
   changeRow: {
+    flexWrap: 'wrap',
+    columnGap: theme.spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

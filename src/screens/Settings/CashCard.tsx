@@ -9,6 +9,7 @@ import Card from '../../components/Card';
 import SegmentedControl from '../../components/SegmentedControl';
 import theme from '../../constants/theme';
 import {useColors} from '../../contexts/ThemeContext';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useLanguage from '../../hooks/useLanguage';
 import {MAX_CASH_AMOUNT, MAX_CASH_TEXT_LENGTH} from '../../services/verdict';
 import {formatCash} from '../../utils/formatNumber';
@@ -20,6 +21,7 @@ export default function CashCard(): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const {
     text,
     currency,
@@ -57,6 +59,7 @@ export default function CashCard(): ReactElement {
           onBlur={commitText}
           style={[
             styles.input,
+            isLargeText && styles.fullWidth,
             {
               color: colors.text,
               backgroundColor: colors.surfaceMuted,
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
   controls: {flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm},
   input: {
     flexGrow: 1,
-    width: 150,
+    width: 120,
     minHeight: theme.sizes.touchTarget,
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radii.control,
@@ -107,5 +110,6 @@ const styles = StyleSheet.create({
     fontSize: theme.typography.row.fontSize,
     outlineWidth: 0,
   },
+  fullWidth: {width: '100%'},
   messages: {gap: 2},
 });

@@ -6,9 +6,11 @@ import AppText from '../../components/AppText';
 import Mascot from '../../components/Mascot/Mascot';
 import SampleDataBadge from '../../components/SampleDataBadge';
 import theme from '../../constants/theme';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 
 export default function HomeGreeting(): ReactElement {
   const {t} = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.row}>
@@ -19,7 +21,7 @@ export default function HomeGreeting(): ReactElement {
         </AppText>
         <AppText color="onHeaderSecondary">{t('home.subtitle')}</AppText>
       </View>
-      <Mascot pose="searching" width={116} />
+      <Mascot pose="searching" width={isNarrowWindow ? 92 : 116} />
     </View>
   );
 }

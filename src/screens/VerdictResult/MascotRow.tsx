@@ -16,9 +16,11 @@ export default function MascotRow({
   children,
   ...mascotProps
 }: MascotRowProps): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  // The mascot gives way to larger text, so that a long price stays on one line.
   const mascotWidth = Math.min(
     MAX_MASCOT_WIDTH,
-    useWindowDimensions().width * MASCOT_SHARE_OF_WINDOW,
+    (width * MASCOT_SHARE_OF_WINDOW) / fontScale,
   );
 
   return (

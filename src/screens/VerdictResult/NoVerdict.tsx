@@ -13,6 +13,7 @@ import QuoteTimeLabel from '../../components/QuoteTimeLabel';
 import RetryMessage from '../../components/RetryMessage';
 import SampleDataBadge from '../../components/SampleDataBadge';
 import StaleBanner from '../../components/StaleBanner';
+import theme from '../../constants/theme';
 import type {UnavailableReason} from '../../services/verdict';
 import HeadlinesCard from './HeadlinesCard';
 import MascotRow from './MascotRow';
@@ -101,5 +102,5 @@ export function NoVerdictCards({
 
 const styles = StyleSheet.create({
   // The mascot stands on the header's bottom edge, through its padding.
-  hero: {marginBottom: -20},
+  hero: {marginBottom: -theme.spacing.header},
 });

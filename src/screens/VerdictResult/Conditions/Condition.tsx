@@ -1,16 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../../components/AppText';
 import FigureHelpButton from '../../../components/FigureHelpButton';
 import Icon from '../../../components/Icon';
 import theme from '../../../constants/theme';
 import {useColors} from '../../../contexts/ThemeContext';
+import useIsNarrowWindow from '../../../hooks/useIsNarrowWindow';
 import type {FigureId} from '../../../i18n/explanations';
 
 const STATUS_COLUMN_WIDTH = 32;
-const MIN_WINDOW_WIDTH_FOR_INDENT = 375;
 
 type ConditionProps = {
   figureId: FigureId;
@@ -34,7 +34,7 @@ export default function Condition({
 }: ConditionProps): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
-  const isIndented = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_INDENT;
+  const isIndented = !useIsNarrowWindow();
 
   return (
     <View style={styles.condition}>
