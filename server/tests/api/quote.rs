@@ -21,7 +21,7 @@ async fn closed_quote_has_its_change_session_and_next_open() {
     assert_fields(
         &quote,
         json!({
-            "asset": {"symbol": "AAPL", "name": "Apple Inc.", "nameKo": "애플", "market": "NASDAQ", "currency": "USD"},
+            "asset": {"symbol": "AAPL", "name": "Apple", "nameKo": "애플", "market": "NASDAQ", "currency": "USD"},
             "price": 102, "prevClose": 100, "changePct": 2, "asOf": "2027-01-08T21:00:00Z", "tradingDate": "2027-01-08",
             "session": "closed", "status": "active", "nextOpenAt": "2027-01-11T14:30:00Z", "isStale": false,
         }),

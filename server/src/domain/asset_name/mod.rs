@@ -32,27 +32,61 @@ static SECURITY_TERMS: LazyLock<Regex> =
 
 static TRAILING_SHARE_CLASS: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r" Class [A-Z]$"));
 
+/// One legal form with its separator, for a pattern with the flags `ix`.
+const LEGAL_FORM: &str = r"[\s,.]+ (?:(?:&|and)\s)?
+    (?: inc | incorporated | corp | corporation | co | company | ltd | limited
+      | p\.?l\.?c | l\.?l\.?c | l\.?p | n\.?v | s\.?a | s\.p\.a | a/s | ag | se | pbc ) \.?";
+
+/// Legal forms that end the issuer's name, and the start of what follows. In "Packaging Corporation
+/// of America" the word is part of the name.
+static ISSUER_LEGAL_FORMS: LazyLock<Regex> = LazyLock::new(|| {
+    compile_pattern(&format!(
+        r"(?ix) (?:{LEGAL_FORM})+
+        ( $ | \s [(0-9]
+        | \s (class | series | [ivx]+ | preferred | deposit[ao]ry | warrants? | rights? | units?) \b )"
+    ))
+});
+
 /// Any sequence of legal forms, share classes and parenthesized remarks that ends a name.
 static NAME_SUFFIXES: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(
-        r"(?ix) (
-          \s? \( [^)]* \)
-        | [\s,.]+ ((&|and)\s)?
-          ( inc | incorporated | corp | corporation | co | company | ltd | limited | holdings? | group
-          | p\.?l\.?c | l\.?l\.?c | l\.?p | n\.?v | s\.?a | s\.p\.a | a/s | ag | se | pbc
-          | (class|series)\s[a-z] | ad[rs] | 홀딩스? | 그룹
-          ) \.?
-        )+ $",
-    )
+    compile_pattern(&format!(
+        r"(?ix) ( {LEGAL_FORM} | \s? \( [^)]* \)
+        | ,?\s (holdings? | group | (class|series)\s[a-z] | ad[rs] | 홀딩스? | 그룹) )+ $"
+    ))
 });
+
+/// Issuers whose name is an ordinary word without its legal form.
+const NAMES_WITH_LEGAL_FORM: [&str; 2] = ["News Corp", "Southern Co"];
 
 fn compile_pattern(pattern: &str) -> Regex {
     Regex::new(pattern).expect("name patterns are valid regular expressions")
 }
 
-/// Returns `listed_name` without listing boilerplate: "Alphabet Inc. Class A" for
+/// Returns `listed_name` without listing boilerplate and legal form: "Alphabet Class A" for
 /// "Alphabet Inc. Class A Common Stock". The share class and any other security type remain.
 pub fn clean_display_name(listed_name: &str) -> String {
+    remove_legal_form(&remove_share_description(listed_name))
+}
+
+/// Returns "Coca-Cola" for "The Coca-Cola Company", in any case.
+pub fn remove_legal_form(name: &str) -> String {
+    let name = name
+        .strip_prefix("The ")
+        .or(name.strip_prefix("the "))
+        .unwrap_or(name);
+    if needs_legal_form(name) {
+        return name.to_owned();
+    }
+    ISSUER_LEGAL_FORMS.replace(name, "$1").into_owned()
+}
+
+fn needs_legal_form(name: &str) -> bool {
+    NAMES_WITH_LEGAL_FORM
+        .iter()
+        .any(|prefix| name.starts_with(prefix))
+}
+
+fn remove_share_description(listed_name: &str) -> String {
     let words: Vec<&str> = listed_name
         .split_whitespace()
         .filter(|word| *word != "(The)")
@@ -75,7 +109,9 @@ pub fn clean_display_name(listed_name: &str) -> String {
 pub fn get_short_name(display_name: &str) -> &str {
     let name = display_name.strip_prefix("The ").unwrap_or(display_name);
     match NAME_SUFFIXES.find(name) {
-        Some(suffixes) if suffixes.start() > 0 => &name[..suffixes.start()],
+        Some(suffixes) if suffixes.start() > 0 && !needs_legal_form(name) => {
+            &name[..suffixes.start()]
+        }
         _ => name,
     }
 }
@@ -90,16 +126,36 @@ mod tests {
     #[test]
     fn display_name_drops_the_share_description() {
         for (listed_name, expected) in [
-            ("Apple Inc. Common Stock", "Apple Inc."),
-            ("Acme Corp. - Common Shares (Canada)", "Acme Corp."),
-            ("Acme Company (The) Common Stock", "Acme Company"),
-            ("Acme  Limited Sponsored ADR", "Acme Limited"),
+            ("Apple Inc. Common Stock", "Apple"),
+            ("Acme Corp. - Common Shares (Canada)", "Acme"),
+            ("Acme Company (The) Common Stock", "Acme"),
+            ("Acme  Limited Sponsored ADR", "Acme"),
             (
                 "Acme PLC American Depositary Shares each representing two Class A shares",
-                "Acme PLC",
+                "Acme",
             ),
         ] {
             assert_eq!(clean_display_name(listed_name), expected);
+        }
+    }
+
+    #[test]
+    fn display_name_drops_the_legal_form() {
+        for (listed_name, expected) in [
+            ("The Coca-Cola Company", "Coca-Cola"),
+            ("JPMorgan Chase & Co.", "JPMorgan Chase"),
+            ("Samsung Electronics Co., Ltd.", "Samsung Electronics"),
+            ("Acme Holdings, Inc.", "Acme Holdings"),
+            ("Acme Corp. II Warrants", "Acme II Warrants"),
+        ] {
+            assert_eq!(clean_display_name(listed_name), expected);
+        }
+    }
+
+    #[test]
+    fn display_name_keeps_a_legal_form_that_is_part_of_the_name() {
+        for name in ["Packaging Corporation of America", "News Corporation"] {
+            assert_eq!(clean_display_name(name), name);
         }
     }
 
@@ -109,15 +165,15 @@ mod tests {
             "Acme Inc. Class B Common Stock",
             "Acme Inc. Common Stock Class B",
         ] {
-            assert_eq!(clean_display_name(listed_name), "Acme Inc. Class B");
+            assert_eq!(clean_display_name(listed_name), "Acme Class B");
         }
     }
 
     #[test]
     fn display_name_keeps_other_security_types() {
         for listed_name in [
-            "Acme Inc. 6% Series A Preferred Stock",
-            "Acme Inc. Common Stock Purchase Warrants",
+            "Acme 6% Series A Preferred Stock",
+            "Acme Common Stock Purchase Warrants",
         ] {
             assert_eq!(clean_display_name(listed_name), listed_name);
         }
@@ -127,7 +183,7 @@ mod tests {
     fn display_name_drops_the_terms_of_a_unit() {
         let listed_name = "Acme Corp. Units each consisting of one ordinary share and one warrant";
 
-        assert_eq!(clean_display_name(listed_name), "Acme Corp. Units");
+        assert_eq!(clean_display_name(listed_name), "Acme Units");
     }
 
     #[test]

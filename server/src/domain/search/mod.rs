@@ -21,6 +21,7 @@ pub use self::query::{InvalidSearchQuery, SearchQuery};
 pub use self::ranking::MatchKind;
 use self::ranking::{BestMatches, RankedEntry, rank_by_size};
 use super::asset::{Asset, Currency, DirectoryEntry};
+use super::asset_name::remove_legal_form;
 use super::language::Language;
 
 const MAX_MATCH_COUNT: usize = 10;
@@ -77,7 +78,20 @@ impl SearchIndex {
     /// Returns up to 10 matches by kind, then by size. Of a coin's two pairs, the one in the
     /// currency of `language` comes first.
     pub fn find_matches(&self, query: &SearchQuery, language: Language) -> Vec<SearchMatch<'_>> {
-        let (keys, key) = (&self.keys, query.key());
+        let matches = self.find_key_matches(query.key(), language);
+        if !matches.is_empty() {
+            return matches;
+        }
+        // Display names have no legal form. It is removed last, since "samsung se" can be a prefix.
+        let bare_name = SearchQuery::from_text(&remove_legal_form(query.text()));
+        if bare_name.key() == query.key() {
+            return matches;
+        }
+        self.find_key_matches(bare_name.key(), language)
+    }
+
+    fn find_key_matches(&self, key: &str, language: Language) -> Vec<SearchMatch<'_>> {
+        let keys = &self.keys;
         if key.is_empty() {
             return Vec::new();
         }
