@@ -167,11 +167,12 @@ impl Chart {
             .collect()
     }
 
-    /// Returns the rows that have a close.
+    /// Returns the rows that have a close, rounded to the four decimals in which series are quoted.
+    /// The yield arrives more than one `f32` step off: 4.992 as 4.9919996.
     pub fn to_closes(&self) -> Vec<DailyClose> {
         let rows = self.dates.iter().enumerate();
         rows.filter_map(|(index, &date)| {
-            let close = get_price(&self.columns.close, index)?;
+            let close = (get_price(&self.columns.close, index)? * 1e4).round() / 1e4;
             Some(DailyClose { date, close })
         })
         .collect()

@@ -90,6 +90,13 @@ fn row_is_dated_in_the_time_zone_of_its_exchange() {
 }
 
 #[test]
+fn yield_is_rounded_to_its_quoted_value() {
+    let chart = build_chart_json(&[(8, Some(4.249_999_5))]);
+
+    assert_eq!(parse_chart_json(chart).unwrap().to_closes()[0].close, 4.25);
+}
+
+#[test]
 fn range_without_data_has_no_rows() {
     let mut chart = build_chart_json(&[]);
     chart.as_object_mut().unwrap().remove("timestamp");
@@ -162,7 +169,9 @@ proptest! {
         let price = f64::from(cents) / 100.0;
         let chart = build_chart_json(&[(8, Some(f64::from(price as f32)))]);
 
-        prop_assert_eq!(parse_chart_json(chart).unwrap().to_closes()[0].close, price);
+        let candles = parse_chart_json(chart).unwrap().to_candles(&build_symbol());
+
+        prop_assert_eq!(candles[0].close, price);
     }
 
     #[test]

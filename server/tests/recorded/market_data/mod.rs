@@ -1,6 +1,8 @@
 //! The Naver and Upbit adapters on recorded replies. Expected values are read from the replies themselves.
 
+mod autocomplete;
 mod replay;
+mod yahoo;
 
 use chrono::NaiveDate;
 use serde_json::Value;

@@ -56,7 +56,8 @@ pub async fn replay_samples(routes: &[(&str, u16, &str)]) -> Replay {
     );
     let providers = build_market_data_chain(&upstream, &options).unwrap();
     let is_sample_source = |provider: &&Arc<dyn MarketDataProvider>| {
-        routes[0].2.starts_with(&provider.name().to_lowercase())
+        let (sample_directory, _) = routes[0].2.split_once('/').unwrap();
+        provider.name().to_lowercase().starts_with(sample_directory)
     };
     Replay {
         provider: providers.iter().find(is_sample_source).unwrap().clone(),
