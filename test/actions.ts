@@ -87,7 +87,7 @@ export async function pullToRefresh(): Promise<void> {
 }
 
 /** Lays out `element`, as the platform does after mounting it. */
-export async function sendLayout(
+async function sendLayout(
   element: ReactTestInstance,
   size: {width: number; height: number},
 ): Promise<void> {

@@ -75,7 +75,7 @@ test.each([
     requestCount: 1,
   },
 ])(
-  'after $minuteCount minutes, a verdict from a $market market costs $requestCount quote requests',
+  'after $minuteCount minutes, a verdict cached while $market costs $requestCount quote requests',
   async ({quote, minuteCount, requestCount}) => {
     api.setAsset(quote);
     await cacheVerdict(minuteCount * MINUTE_MS);
@@ -240,6 +240,18 @@ test('a saved halt is not shown while the request that ends it is running', asyn
   await pressButton('Apple');
   expect(hasText('Trading is halted')).toBe(false);
   await advanceTime(1_000);
+
+  expect(getDecision()).toBe('Buy');
+});
+
+test('a halt that ended while Move Detail was open is gone on return', async () => {
+  api.setAsset(buildHaltedQuote());
+  await renderApp();
+  await openVerdict();
+  api.setAsset(buildQuote());
+
+  await pressButton('Why is it moving?');
+  await pressButton('Back');
 
   expect(getDecision()).toBe('Buy');
 });

@@ -1,7 +1,7 @@
 import axios, {type AxiosInstance} from 'axios';
 
 /** A slower request counts as failed, and the screen falls back to saved data. */
-export const REQUEST_TIMEOUT_MS = 8_000;
+const REQUEST_TIMEOUT_MS = 8_000;
 
 export function createHttpClient(baseUrl: string): AxiosInstance {
   return axios.create({

@@ -1,12 +1,12 @@
 import {classifyRequestError} from './failure';
 import type {Quote} from './types';
 
-export const OPEN_MARKET_INTERVAL_MS = 30_000;
+const OPEN_MARKET_INTERVAL_MS = 30_000;
 /** The server fills in z-scores and sparklines in the background, soon after a list's first request. */
-export const INCOMPLETE_QUOTE_INTERVAL_MS = 5_000;
+const INCOMPLETE_QUOTE_INTERVAL_MS = 5_000;
 /** A quote that is still incomplete after this many responses may never be completed. */
-export const MAX_INCOMPLETE_RESPONSE_COUNT = 6;
-export const MAX_INTERVAL_MS = 60 * 60_000;
+const MAX_INCOMPLETE_RESPONSE_COUNT = 6;
+const MAX_INTERVAL_MS = 60 * 60_000;
 
 function getQuoteIntervalMs(
   quote: Quote,

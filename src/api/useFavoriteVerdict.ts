@@ -13,7 +13,7 @@ import {loadVerdict, type VerdictLoadResult} from './loadVerdict';
 import {STORE_BACKED_OPTIONS} from './queryClient';
 import {isFreshVerdictUnobtainable, useStoredVerdict} from './useStoredVerdict';
 
-export const MAX_CONCURRENT_VERDICT_COUNT = 3;
+const MAX_CONCURRENT_VERDICT_COUNT = 3;
 /** A failed or stale load is repeated at this rate; an unexpired verdict is not requested. */
 const RETRY_INTERVAL_MS = 60_000;
 

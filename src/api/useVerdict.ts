@@ -55,7 +55,8 @@ export function useVerdict(symbol: string): VerdictHookResult {
       loadVerdict(symbol, {httpClient, queryClient, dispatch, signal}),
     enabled: isFocused,
     // The store is the cache: the effect below requests a verdict when it has none to show.
-    staleTime: Infinity,
+    // A reason for having none is not cached, and is checked again on return to the screen.
+    staleTime: ({state}) => (state.data?.unavailableReason ? 0 : Infinity),
     gcTime: 0,
     refetchInterval: buildRefetchInterval(
       (result: VerdictLoadResult | null) => {

@@ -2,7 +2,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Quote} from '../api/types';
 
 /** Both caches, verdicts and quotes, are arrays of such entries, most recently saved first. */
-export interface CacheEntry {
+interface CacheEntry {
   quote: Quote;
 }
 

@@ -1,12 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Currency, Language, Level} from '../api/types';
 
-export type LanguageSetting = 'system' | Language;
-export type AppearanceSetting = 'system' | 'light' | 'dark';
+type LanguageSetting = 'system' | Language;
+type AppearanceSetting = 'system' | 'light' | 'dark';
 /** `system` follows the language: red in Korean, green in English. */
-export type RisingColorSetting = 'system' | 'green' | 'red';
+type RisingColorSetting = 'system' | 'green' | 'red';
 /** `change` sorts by the size of the daily change, largest first. */
-export type WatchlistSort = 'added' | 'change';
+type WatchlistSort = 'added' | 'change';
 
 export interface Settings {
   level: Level;

@@ -27,7 +27,7 @@ export type ApiRequest = {
 
 export type ApiResponse = {status: number; body: unknown};
 
-export type AssetData = {
+type AssetData = {
   quote: Quote;
   candles: Candle[];
   /** The candles of `range=5y`. */

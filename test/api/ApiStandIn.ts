@@ -16,7 +16,7 @@ import {
 export const API_URL = 'https://api.example';
 
 /** `unreachable` fails without a response; `html` is a captive portal's page. */
-export type Fault = 'unreachable' | 'html' | 429 | 503;
+type Fault = 'unreachable' | 'html' | 429 | 503;
 
 const FAULT_RESPONSES = {
   html: {status: 200, body: '<html>Sign in to this network</html>'},

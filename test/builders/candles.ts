@@ -3,14 +3,14 @@ import {TRADING_DATE} from './assets';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-export interface SeriesOptions {
+interface SeriesOptions {
   symbol?: string;
   endDate?: string;
   /** Coins trade on every calendar day. */
   includesWeekends?: boolean;
 }
 
-export interface CandleOptions extends SeriesOptions {
+interface CandleOptions extends SeriesOptions {
   /** The last close. Pass the quote's price. */
   price?: number;
 }

@@ -4,7 +4,7 @@ import {buildDailyCloses, interpolateValues} from './candles';
 
 type Direction = 'up' | 'down';
 
-export interface MacroOptions {
+interface MacroOptions {
   endDate?: string;
   kospi?: Direction;
   sp500?: Direction;

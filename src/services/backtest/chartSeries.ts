@@ -13,7 +13,7 @@ export interface ChartPoint extends DailyClose {
 }
 
 /** Inclusive indexes into `ChartSeries.points`. */
-export interface IndexRange {
+interface IndexRange {
   startIndex: number;
   endIndex: number;
 }

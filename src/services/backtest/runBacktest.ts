@@ -19,8 +19,8 @@ import type {
   DecisionSummary,
 } from './types';
 
-export const BACKTEST_YEAR_COUNT = 4;
-export const OUTCOME_DAY_COUNT = 20;
+const BACKTEST_YEAR_COUNT = 4;
+const OUTCOME_DAY_COUNT = 20;
 export const MIN_SUMMARY_DAY_COUNT = 60;
 
 /** Days rated per task. It keeps a task well under 50 ms without a JIT compiler. */

@@ -2,7 +2,7 @@ import {countRowsBefore} from '../../utils/calendarDate';
 import type {StoredVerdict} from '../verdict';
 import type {DailyRating} from './types';
 
-export interface VerdictDuration {
+interface VerdictDuration {
   /** Consecutive trading days with the current decision, the latest included. */
   dayCount: number;
   startDate: string;

@@ -3,7 +3,7 @@ import {EXTREME_Z_SCORE, NOTABLE_Z_SCORE, UNUSUAL_Z_SCORE} from './thresholds';
 
 export type MoveSize = 'normal' | 'unusual' | 'extreme';
 
-export type MoveDriver = 'ordinary_day' | 'market' | 'asset';
+type MoveDriver = 'ordinary_day' | 'market' | 'asset';
 
 const MIN_MARKET_SHARE_OF_MOVE = 0.5;
 

@@ -25,7 +25,7 @@ export type CashErrorCause =
   | 'too_long';
 
 /** `amount` is null for blank text, which clears the setting. */
-export type CashParseResult =
+type CashParseResult =
   | {isValid: true; amount: number | null}
   | {isValid: false; cause: CashErrorCause};
 

@@ -6,7 +6,7 @@ import {
 import {roundDown} from '../../utils/math';
 import type {StoredVerdict} from './types';
 
-export interface PositionSize {
+interface PositionSize {
   /** In the cash currency, rounded down to its minor unit. */
   amount: number;
   /**

@@ -2,7 +2,7 @@ import {countSignificantDecimals, roundDown} from '../../utils/math';
 import type {Listing} from './types';
 
 /** A price increment: `size` has exactly `decimalCount` decimals. */
-export interface Tick {
+interface Tick {
   size: number;
   decimalCount: number;
 }

@@ -20,7 +20,7 @@ export type UnavailableReason =
   | 'volatility_below_minimum'
   | 'extreme_volatility';
 
-export type ConditionId = 'trend' | 'regime' | 'macro' | 'drawdown';
+type ConditionId = 'trend' | 'regime' | 'macro' | 'drawdown';
 
 /** The asset fields that select the tick table and the trading days per year. */
 export type Listing = Pick<Asset, 'market' | 'currency'>;

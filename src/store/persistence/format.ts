@@ -14,7 +14,7 @@ import {
   storedVerdictSchema,
 } from './schemas';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 /** Slices that the user owns, in the order in which they are written. */
 export const USER_SLICE_NAMES = [
