@@ -102,6 +102,15 @@ describe('track record', () => {
     expect([getDecision(), isLoading()]).toEqual(['Buy', true]);
   });
 
+  test('its market history is requested once, before a verdict is opened', async () => {
+    await renderApp();
+    expect(api.getRequests('range=5y')).toEqual(['/macro?range=5y']);
+
+    await openVerdict();
+
+    expect(api.getRequests('/macro?range=5y')).toHaveLength(1);
+  });
+
   test('a failure stays inside its card, and Retry loads it', async () => {
     setHistory(buildWaveCandles(300));
     api.failRequests('/macro?range=5y', 503);

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
 
 import {useServices} from '../contexts/ServicesContext';
 import {
@@ -10,7 +11,11 @@ import {
 } from '../services/verdict';
 import {getUtcDate} from '../utils/calendarDate';
 import type {FailureKind} from './failure';
-import {buildMacroQuery, MACRO_STALE_TIME_MS} from './macroQuery';
+import {
+  buildMacroHistoryQuery,
+  buildMacroQuery,
+  MACRO_STALE_TIME_MS,
+} from './macroQuery';
 import useFailure from './useFailure';
 
 type MarketConditions = {
@@ -26,6 +31,7 @@ type MarketConditions = {
 /** Evaluates today's regime and macro inputs. The request also prefetches them for the next verdict. */
 export function useMarketConditions(): MarketConditions {
   const {httpClient} = useServices();
+  const queryClient = useQueryClient();
   const {data, dataUpdatedAt, error, isPending, isFetching, refetch} = useQuery(
     {
       ...buildMacroQuery(httpClient),
@@ -36,6 +42,14 @@ export function useMarketConditions(): MarketConditions {
     },
   );
   const today = getUtcDate(dataUpdatedAt);
+
+  // Every track record needs the same large history. It follows the small response, which a verdict waits for.
+  const hasData = data !== undefined;
+  useEffect(() => {
+    if (hasData) {
+      void queryClient.prefetchQuery(buildMacroHistoryQuery(httpClient));
+    }
+  }, [hasData, httpClient, queryClient]);
 
   return {
     regime: data ? evaluateRegime(data.benchmarks, today) : null,

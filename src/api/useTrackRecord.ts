@@ -6,10 +6,9 @@ import {
 
 import {useServices} from '../contexts/ServicesContext';
 import {runBacktest, type Backtest} from '../services/backtest';
-import {getCandles, getMacroHistory} from './requests';
+import {buildMacroHistoryQuery, HISTORY_STALE_TIME_MS} from './macroQuery';
+import {getCandles} from './requests';
 import type {Quote} from './types';
-
-const HISTORY_STALE_TIME_MS = 60 * 60_000;
 
 /** Loads five years of history for the asset of `quote` and runs the backtest on it. */
 export function useTrackRecord({
@@ -24,13 +23,7 @@ export function useTrackRecord({
     queryFn: async ({signal}) => {
       const [{candles}, macroResponse] = await Promise.all([
         getCandles(httpClient, asset.symbol, '5y', signal),
-        queryClient.fetchQuery({
-          queryKey: ['macroHistory'],
-          queryFn: () => getMacroHistory(httpClient),
-          staleTime: HISTORY_STALE_TIME_MS,
-          gcTime: HISTORY_STALE_TIME_MS,
-          structuralSharing: false,
-        }),
+        queryClient.fetchQuery(buildMacroHistoryQuery(httpClient)),
       ]);
       return runBacktest(
         {asset, candles, macroResponse, endDate: tradingDate},
