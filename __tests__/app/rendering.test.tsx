@@ -13,7 +13,9 @@ import {
   openVerdict,
   renderApp,
   runAndFlush,
+  searchFor,
   sendEvent,
+  typeSearchText,
 } from '../../test';
 
 // All text goes through AppText, so its calls show which parts of a screen rendered.
@@ -31,6 +33,16 @@ async function recordRenderedTexts(performAction) {
 function getStockNames(texts) {
   return texts.filter(text => /^Stock S\d+$/.test(text));
 }
+
+test('a keystroke within the debounce does not re-render the matches', async () => {
+  api.setAssets(buildAssets(3));
+  await renderApp();
+  await searchFor('s');
+
+  const texts = await recordRenderedTexts(() => typeSearchText('st'));
+
+  expect(getStockNames(texts)).toEqual([]);
+});
 
 test('typing cash re-renders no other card', async () => {
   await renderApp();

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -21,11 +21,7 @@ type AssetListProps = {
 };
 
 /** A card of assets with their market badges.  */
-export default function AssetList({
-  title,
-  assets,
-  onSelect,
-}: AssetListProps): ReactElement {
+function AssetList({title, assets, onSelect}: AssetListProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
@@ -64,6 +60,8 @@ export default function AssetList({
     </Card>
   );
 }
+
+export default memo(AssetList);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   type StyleProp,
@@ -15,16 +16,20 @@ type KeyboardScrollViewProps = {
 };
 
 /**
- * A column of cards that ends above the keyboard. Its parent must start at the top
- * of the window, since the overlap is computed from the frame within the parent.
+ * A column of cards that ends above the keyboard. iOS insets the scroll view itself; Android
+ * pads it by the overlap, which is correct only when the parent starts at the top of the window.
  */
 export default function KeyboardScrollView({
   contentStyle,
   children,
 }: KeyboardScrollViewProps): ReactElement {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.container}>
       <ScrollView
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}>
         {children}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import theme from '../constants/theme';
-import {useColors} from '../contexts/ThemeContext';
+import {useTheme} from '../contexts/ThemeContext';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import TextButton from './TextButton';
@@ -26,7 +26,7 @@ export default function SearchBar({
   onCancel,
 }: SearchBarProps): ReactElement {
   const {t} = useTranslation();
-  const colors = useColors();
+  const {colors, colorScheme} = useTheme();
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -47,6 +47,7 @@ export default function SearchBar({
           placeholderTextColor={colors.textSecondary}
           autoCapitalize="none"
           autoComplete="off"
+          keyboardAppearance={colorScheme}
           autoCorrect={false}
           autoFocus={autoFocus}
           enterKeyHint="search"
@@ -92,6 +93,5 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     fontFamily: theme.fonts.regular,
     fontSize: theme.typography.row.fontSize,
-    outlineWidth: 0,
   },
 });

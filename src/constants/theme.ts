@@ -3,7 +3,7 @@ const headerColors = {
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#C6DFD2',
   headerBuy: '#6FE3AE',
-  headerPass: '#FFD27A',
+  headerPass: '#FFD583',
   headerPanel: 'rgba(255, 255, 255, 0.1)',
   headerDivider: 'rgba(255, 255, 255, 0.16)',
 };
@@ -69,8 +69,8 @@ const priceColors = {
     red: {up: '#FF8B7E', down: '#7FB2FF'},
   },
   header: {
-    green: {up: '#6FE3AE', down: '#FFA79C'},
-    red: {up: '#FFA79C', down: '#9CC4FF'},
+    green: {up: '#6FE3AE', down: '#FFADA3'},
+    red: {up: '#FFADA3', down: '#9CC4FF'},
   },
 };
 

@@ -120,6 +120,7 @@ export const en = {
     supportive: 'Supportive',
     cautious: 'Caution',
     watchlist: 'Your watchlist',
+    pricesUpdated: 'Prices updated {{age}}',
     seeAll: 'See all',
   },
   search: {

@@ -119,6 +119,7 @@ export const ko: Strings = {
     supportive: '우호적',
     cautious: '주의',
     watchlist: '내 관심종목',
+    pricesUpdated: '{{age}} 시세예요',
     seeAll: '전체 보기',
   },
   search: {

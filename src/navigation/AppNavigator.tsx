@@ -56,6 +56,8 @@ export default function AppNavigator(): ReactElement {
             <Stack.Screen
               name="VerdictResult"
               component={VerdictResultScreen}
+              // A back swipe from anywhere on the screen would compete with scrubbing the chart.
+              options={{fullScreenGestureEnabled: false}}
             />
             <Stack.Screen name="MoveDetail" component={MoveDetailScreen} />
             <Stack.Screen

@@ -8,7 +8,7 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import SegmentedControl from '../../components/SegmentedControl';
 import theme from '../../constants/theme';
-import {useColors} from '../../contexts/ThemeContext';
+import {useTheme} from '../../contexts/ThemeContext';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import useLanguage from '../../hooks/useLanguage';
 import {MAX_CASH_AMOUNT, MAX_CASH_TEXT_LENGTH} from '../../services/verdict';
@@ -20,7 +20,7 @@ const CURRENCIES: readonly Currency[] = ['KRW', 'USD'];
 export default function CashCard(): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const colors = useColors();
+  const {colors, colorScheme} = useTheme();
   const isLargeText = useIsLargeText();
   const {
     text,
@@ -53,6 +53,7 @@ export default function CashCard(): ReactElement {
           }
           enterKeyHint="done"
           autoComplete="off"
+          keyboardAppearance={colorScheme}
           autoCorrect={false}
           maxFontSizeMultiplier={theme.typography.figure.maxScale}
           onChangeText={changeText}
@@ -108,7 +109,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     fontFamily: theme.fonts.semiBold,
     fontSize: theme.typography.row.fontSize,
-    outlineWidth: 0,
   },
   fullWidth: {width: '100%'},
   messages: {gap: 2},

@@ -44,10 +44,13 @@ export default function HomeSearch({children}: HomeSearchProps): ReactElement {
     }, [isSearching, endSearch]),
   );
 
-  function openAsset(asset: Asset): void {
-    openSearchResult(asset);
-    endSearch();
-  }
+  const openAsset = useCallback(
+    (asset: Asset) => {
+      openSearchResult(asset);
+      endSearch();
+    },
+    [openSearchResult, endSearch],
+  );
 
   return (
     <View style={styles.screen}>

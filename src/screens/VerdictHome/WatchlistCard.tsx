@@ -4,12 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useWatchlistQuotes} from '../../api/useWatchlistQuotes';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FavoriteRow from '../../components/FavoriteRow';
 import IconMessage from '../../components/IconMessage';
 import RowList from '../../components/RowList';
 import TextButton from '../../components/TextButton';
 import WatchlistStaleBanner from '../../components/WatchlistStaleBanner';
+import useWatchlistAge from '../../hooks/useWatchlistAge';
 import {selectSortedFavorites, useAppSelector} from '../../store';
 
 const MAX_ROW_COUNT = 3;
@@ -19,6 +21,7 @@ export default function WatchlistCard(): ReactElement {
   const navigation = useNavigation();
   const favorites = useAppSelector(selectSortedFavorites);
   const {failedSymbols, failure} = useWatchlistQuotes();
+  const age = useWatchlistAge();
 
   if (favorites.length === 0) {
     return (
@@ -55,6 +58,11 @@ export default function WatchlistCard(): ReactElement {
           />
         ))}
       </RowList>
+      {age && !failure && (
+        <AppText variant="caption" color="textSecondary">
+          {t('home.pricesUpdated', {age})}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -60,7 +60,8 @@ export default function ShareButton({
             ref={cardRef}
             testID="share-card"
             collapsable={false}
-            onLayout={shareCard}>
+            // Layout is reported before the native views are mounted.
+            onLayout={() => requestAnimationFrame(shareCard)}>
             <ShareCard storedVerdict={storedVerdict} isExpired={isExpired} />
           </View>
         </View>

@@ -7,18 +7,17 @@ import Chip from '../../components/Chip';
 import MessageState from '../../components/MessageState';
 import StorageErrorBanner from '../../components/StorageErrorBanner';
 import TabScreen, {tabContentStyle} from '../../components/TabScreen';
-import useLanguage from '../../hooks/useLanguage';
-import useNow from '../../hooks/useNow';
+
+import useWatchlistAge from '../../hooks/useWatchlistAge';
 import {
   MAX_FAVORITE_COUNT,
   selectFavorites,
   selectSettings,
-  selectWatchlistCurrentAt,
   setWatchlistSort,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import {formatAge} from '../../utils/formatDate';
+
 import FavoriteList from './FavoriteList';
 
 function SortButton(): ReactElement {
@@ -41,14 +40,11 @@ function SortButton(): ReactElement {
 
 export default function WatchlistScreen(): ReactElement {
   const {t} = useTranslation();
-  const language = useLanguage();
+
   const navigation = useNavigation();
-  const now = useNow();
+
   const favoriteCount = useAppSelector(state => selectFavorites(state).length);
-  const age = useAppSelector(state => {
-    const currentAt = selectWatchlistCurrentAt(state);
-    return currentAt && formatAge(currentAt, now, language);
-  });
+  const age = useWatchlistAge();
   const subtitleParts = [
     t(
       favoriteCount < MAX_FAVORITE_COUNT ? 'watchlist.count' : 'watchlist.full',
