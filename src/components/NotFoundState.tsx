@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Asset} from '../api/types';
+import AppText from './AppText';
 import AssetList from './AssetList';
 import Card from './Card';
-import IconMessage from './IconMessage';
 import MessageState from './MessageState';
 
 type NotFoundStateProps = {
@@ -29,13 +29,8 @@ export default function NotFoundState({
   }
   return (
     <>
-      <Card>
-        <IconMessage
-          icon="search-outline"
-          tone="neutral"
-          title={title}
-          description={description}
-        />
+      <Card title={title}>
+        <AppText color="textSecondary">{description}</AppText>
       </Card>
       <AssetList
         title={t('search.suggestions')}
