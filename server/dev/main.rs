@@ -23,7 +23,7 @@ use self::sources::{SampleFilings, SampleNews};
 
 /// No stand-in is paced, and the rate also sets the interval between quote batches.
 const UPSTREAM_REQUESTS_PER_SECOND: NonZeroU32 = NonZeroU32::MAX;
-/// These finish before the first request is answered, so a browser test never sees half-loaded data.
+/// These finish before the first request is answered. The z-scores of movers follow within seconds.
 const STARTUP_JOB_NAMES: [&str; 4] = [
     "refresh_directory",
     "refresh_series_history",

@@ -18,6 +18,7 @@ use secrecy::{ExposeSecret, SecretString};
 
 const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 const POOL_SIZE: u32 = 8;
+const FIRST_CONNECTION_TIMEOUT: Duration = Duration::from_secs(30);
 /// After a failed connection attempt, queries fail at once for this long instead of each waiting.
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
@@ -51,6 +52,9 @@ impl Database {
         };
         let connection = database.open_connection().await?;
         web::block(move || run_migrations(connection)).await??;
+        // A slow first connection must not fail the queries of the start-up.
+        let pool = database.pool.clone();
+        web::block(move || pool.get_timeout(FIRST_CONNECTION_TIMEOUT).map(drop)).await??;
         Ok(database)
     }
 

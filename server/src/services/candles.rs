@@ -203,9 +203,7 @@ impl CandleService {
         } = &self.dependencies;
         let (symbol, now) = (entry.symbol(), clock.now());
         let dates = range.get_dates_until(symbol.exchange().get_local_date(now));
-        let provisional_date =
-            is_provisional(calendar, symbol.exchange(), Some(price.session), now)
-                .then_some(dates.end);
+        let is_provisional = is_provisional(calendar, symbol.exchange(), Some(price.session), now);
         let providers = providers.filter_by_symbol(symbol);
         let fetch = providers.try_each(|provider| async move {
             let candles = normalize_candles(
@@ -214,7 +212,8 @@ impl CandleService {
             );
             let series = CandleSeries {
                 candles,
-                provisional_date,
+                fetch_date: dates.end,
+                is_provisional,
             };
             if !series.agrees_with(price, calendar) {
                 tracing::warn!(

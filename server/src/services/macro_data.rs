@@ -51,9 +51,7 @@ impl MacroService {
     ) -> ApiResult<CachedResponse> {
         let response = self
             .responses
-            .get_or_load(&range, context, |previous| {
-                self.build_response(range, previous, context)
-            })
+            .get_or_load(&range, context, |_| self.build_response(range, context))
             .await?;
         Ok(CachedResponse::clone(&response.value))
     }
@@ -61,7 +59,6 @@ impl MacroService {
     async fn build_response(
         &self,
         range: HistoryRange,
-        previous: Option<Cached<CachedResponse>>,
         context: FetchContext,
     ) -> ApiResult<Cached<CachedResponse>> {
         let (all_series, exchange_rates) = tokio::join!(
@@ -69,14 +66,11 @@ impl MacroService {
             self.series.load_recent_closes(SeriesId::UsdKrw, context)
         );
         let now = self.clock.now();
-        let is_complete = all_series.iter().all(Option::is_some);
-        if range == HistoryRange::FiveYears && !is_complete {
-            // The history is read from PostgreSQL only, so during its outage the last response stays in use.
-            return previous
-                .map(|response| response.into_stale(now))
-                .ok_or(ApiError::UpstreamUnavailable);
-        }
-        if all_series.iter().all(Option::is_none) {
+        let is_available = match range {
+            HistoryRange::OneYear => all_series.iter().any(Option::is_some),
+            HistoryRange::FiveYears => all_series.iter().all(Option::is_some),
+        };
+        if !is_available {
             return Err(ApiError::UpstreamUnavailable);
         }
 
@@ -111,29 +105,17 @@ impl MacroService {
         range: HistoryRange,
         context: FetchContext,
     ) -> Vec<Option<Cached<Closes>>> {
-        match range {
-            HistoryRange::OneYear => {
-                let loads = VERDICT_SERIES_IDS
-                    .map(|series_id| self.series.load_recent_closes(series_id, context));
-                join_all(loads).await.into_iter().map(Result::ok).collect()
-            }
-            HistoryRange::FiveYears => {
-                let now = self.clock.now();
-                let mark_expired = |history: Cached<Closes>| {
-                    if history.is_fresh_at(now) {
-                        history
-                    } else {
-                        history.into_stale(now)
-                    }
-                };
-                self.series
-                    .read_histories(&VERDICT_SERIES_IDS)
+        let loads = VERDICT_SERIES_IDS.map(|series_id| async move {
+            match range {
+                HistoryRange::OneYear => self
+                    .series
+                    .load_recent_closes(series_id, context)
                     .await
-                    .into_iter()
-                    .map(|history| history.map(mark_expired))
-                    .collect()
+                    .ok(),
+                HistoryRange::FiveYears => self.series.load_history(series_id, context).await.ok(),
             }
-        }
+        });
+        join_all(loads).await
     }
 }
 

@@ -3,11 +3,11 @@
 use chrono::{Days, TimeDelta};
 
 use super::ServiceDependencies;
-use super::cache::{CacheStore, Cached, MEBIBYTE, StoredCache};
+use super::cache::{CacheStore, Cached, MEBIBYTE, MemoryCache, StoredCache};
 use crate::domain::candle::{DailyClose, DateRange, HistoryRange, normalize_closes};
 use crate::domain::lifetime::Lifetime;
 use crate::domain::macro_data::SeriesId;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::providers::error::{ProviderError, ProviderResult};
 use crate::providers::upstream::FetchContext;
 
@@ -21,6 +21,7 @@ const MACRO_LIFETIME: Lifetime = Lifetime {
     settled: TimeDelta::minutes(15),
 };
 const HISTORY_LIFETIME: TimeDelta = TimeDelta::days(1);
+const HISTORY_READ_INTERVAL: TimeDelta = TimeDelta::minutes(30);
 const RETENTION: TimeDelta = TimeDelta::days(14);
 /// Holds 60 sessions across the longest holidays.
 const RECENT_PERIOD: Days = Days::new(100);
@@ -30,20 +31,27 @@ pub type Closes = Vec<DailyClose>;
 pub struct SeriesService {
     dependencies: ServiceDependencies,
     recent_closes: StoredCache<SeriesId, Closes>,
-    histories: CacheStore<SeriesId, Closes>,
+    histories: MemoryCache<SeriesId, Closes>,
+    history_store: CacheStore<SeriesId, Closes>,
 }
 
 impl SeriesService {
     pub fn new(dependencies: ServiceDependencies) -> Self {
         let store = CacheStore::new(dependencies.database.clone(), "series", RETENTION);
+        let estimate_bytes = |closes: &Closes| size_of_val(closes.as_slice());
         Self {
             recent_closes: StoredCache::new(
                 store,
                 dependencies.clock.clone(),
                 MEBIBYTE,
-                |closes| size_of_val(closes.as_slice()),
+                estimate_bytes,
             ),
-            histories: CacheStore::new(dependencies.database.clone(), "series_history", RETENTION),
+            histories: MemoryCache::new(dependencies.clock.clone(), MEBIBYTE, estimate_bytes),
+            history_store: CacheStore::new(
+                dependencies.database.clone(),
+                "series_history",
+                RETENTION,
+            ),
             dependencies,
         }
     }
@@ -88,9 +96,23 @@ impl SeriesService {
         self.recent_closes.peek(&series_id).await
     }
 
-    /// Returns the stored five-year histories in the order of `series_ids`, without fetching.
-    pub async fn read_histories(&self, series_ids: &[SeriesId]) -> Vec<Option<Cached<Closes>>> {
-        self.histories.read_many(series_ids).await
+    /// Returns the five-year history that the background job has stored, without fetching.
+    pub async fn load_history(
+        &self,
+        series_id: SeriesId,
+        context: FetchContext,
+    ) -> ApiResult<Cached<Closes>> {
+        let read = |in_memory: Option<Cached<Closes>>| async move {
+            let stored = self.history_store.read(&series_id).await;
+            let mut history = stored.or(in_memory).ok_or(ApiError::UpstreamUnavailable)?;
+            let now = self.dependencies.clock.now();
+            if !history.is_fresh_at(now) {
+                return Ok(history.into_stale(now));
+            }
+            history.expires_at = history.expires_at.min(now + HISTORY_READ_INTERVAL);
+            Ok(history)
+        };
+        self.histories.get_or_load(&series_id, context, read).await
     }
 
     /// Takes dozens of upstream calls, so only a background job does it.
@@ -101,7 +123,7 @@ impl SeriesService {
         let closes = self
             .fetch_closes(series_id, dates, FetchContext::for_background())
             .await?;
-        self.histories
+        self.history_store
             .write(&series_id, &Cached::new(closes, now + HISTORY_LIFETIME))
             .await;
         Ok(())

@@ -142,3 +142,13 @@ async fn history_covers_five_years_of_every_series() {
         3
     );
 }
+
+#[tokio::test]
+async fn history_that_its_job_could_not_renew_is_stale() {
+    let (app, _market) = start_with_market().await;
+    app.run_job("refresh_series_history").await;
+
+    app.clock.advance(TimeDelta::days(2));
+
+    assert_eq!(app.get("/macro?range=5y").await.body["isStale"], true);
+}

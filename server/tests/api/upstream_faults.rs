@@ -78,6 +78,18 @@ async fn get_status_after(app: &TestApp, seconds: i64) -> StatusCode {
     app.get("/quote/005930").await.status
 }
 
+async fn assert_host_is_paused(response: ResponseTemplate, expected_seconds: i64) {
+    let (app, market) = start_with_market().await;
+
+    fail_one_quote(&app, &market, response).await;
+
+    assert_eq!(
+        get_status_after(&app, expected_seconds - 10).await,
+        StatusCode::SERVICE_UNAVAILABLE
+    );
+    assert_eq!(get_status_after(&app, 10).await, StatusCode::OK);
+}
+
 #[tokio::test]
 async fn status_429_with_a_plain_text_body_gives_stale_data_or_503() {
     assert_fault_is_survived(429, "Too Many Requests").await;
@@ -135,51 +147,25 @@ async fn hang_gives_stale_data_or_503() {
 
 #[tokio::test]
 async fn retry_after_in_seconds_is_obeyed() {
-    let (app, market) = start_with_market().await;
-
-    fail_one_quote(
-        &app,
-        &market,
+    assert_host_is_paused(
         ResponseTemplate::new(429).insert_header("retry-after", "300"),
+        300,
     )
     .await;
-
-    assert_eq!(
-        get_status_after(&app, 290).await,
-        StatusCode::SERVICE_UNAVAILABLE
-    );
-    assert_eq!(get_status_after(&app, 10).await, StatusCode::OK);
 }
 
 #[tokio::test]
 async fn retry_after_as_a_date_is_obeyed() {
-    let (app, market) = start_with_market().await;
-
-    fail_one_quote(
-        &app,
-        &market,
+    assert_host_is_paused(
         ResponseTemplate::new(503).insert_header("retry-after", "Fri, 08 Jan 2027 22:05:00 GMT"),
+        300,
     )
     .await;
-
-    assert_eq!(
-        get_status_after(&app, 290).await,
-        StatusCode::SERVICE_UNAVAILABLE
-    );
-    assert_eq!(get_status_after(&app, 10).await, StatusCode::OK);
 }
 
 #[tokio::test]
 async fn status_429_without_retry_after_pauses_the_host_for_a_minute() {
-    let (app, market) = start_with_market().await;
-
-    fail_one_quote(&app, &market, ResponseTemplate::new(429)).await;
-
-    assert_eq!(
-        get_status_after(&app, 50).await,
-        StatusCode::SERVICE_UNAVAILABLE
-    );
-    assert_eq!(get_status_after(&app, 10).await, StatusCode::OK);
+    assert_host_is_paused(ResponseTemplate::new(429), 60).await;
 }
 
 #[tokio::test]

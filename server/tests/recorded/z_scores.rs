@@ -76,7 +76,8 @@ fn calculate_z_score(case: &VerdictCase, calendar: &TradingCalendar) -> Option<f
         is_stale: false,
         series: Some(&CandleSeries {
             candles,
-            provisional_date: None,
+            fetch_date: case.trading_date,
+            is_provisional: false,
         }),
         benchmark_closes: None,
     };
