@@ -199,10 +199,11 @@ async fn server_stores_again_after_the_database_returns() {
     wait_for_health(&app, StatusCode::SERVICE_UNAVAILABLE).await;
 
     proxy.set_mode(ProxyMode::Forward);
-    wait_for_health(&app, StatusCode::OK).await;
-    app.get("/quote/AAPL").await;
 
+    // The first writes can still fall into the reconnect delay, so each poll fetches a new price.
     wait_until(async || {
+        app.clock.advance(TimeDelta::minutes(1));
+        app.get("/quote/BTC-KRW").await;
         app.database
             .count_rows("cache_entries WHERE key LIKE 'price:%'")
             == 1
