@@ -60,6 +60,28 @@ fn build_facts() -> MoveFacts {
     MoveFacts::new(&build_quote(), &sources, parse_time(CLOSES_AT))
 }
 
+fn build_case_facts(case: &Value) -> MoveFacts {
+    let get_text = |key: &str| case[key].as_str().map(str::to_owned);
+    let facts = build_facts();
+    MoveFacts {
+        price: get_text("price").unwrap(),
+        previous_close: None,
+        change: get_text("change"),
+        z_score: get_text("zScore"),
+        daily_change_standard_deviation: get_text("deviation"),
+        benchmark_change: get_text("benchmarkChange"),
+        sources: (1..)
+            .zip(case["headlines"].as_array().unwrap())
+            .map(|(number, headline)| NumberedSource {
+                number,
+                headline: headline.as_str().unwrap().into(),
+                ..facts.sources[0].clone()
+            })
+            .collect(),
+        ..facts
+    }
+}
+
 fn build_prompt(level: Level, language: Language) -> SummaryPrompt {
     SummaryPrompt {
         facts: build_facts(),
@@ -182,6 +204,8 @@ fn rejects_a_citation_outside_the_sources() {
     for text in [
         "Sales grew [0].",
         "Sales grew [1][3].",
+        "Sales grew [1] and costs fell [2-3].",
+        "Sales grew [1] and costs fell [Source 9].",
         "Sales grew [1, 99999999999999999999].",
     ] {
         assert_eq!(
@@ -234,6 +258,41 @@ fn splits_a_citation_list() {
         validate_summary("Sales grew [1, 2].", &build_facts()).unwrap(),
         "Sales grew [1][2]."
     );
+}
+
+#[test]
+fn expands_a_citation_range() {
+    assert_eq!(
+        validate_summary("Sales grew [1-2].", &build_facts()).unwrap(),
+        "Sales grew [1][2]."
+    );
+}
+
+#[test]
+fn rejects_a_domain_name_that_is_only_part_of_an_outlet() {
+    assert_eq!(
+        get_rejection("More is at ample.com [1]."),
+        Some(SummaryRejection::Link)
+    );
+}
+
+/// Each case holds the data of one move, and a summary per language and level.
+#[test]
+fn accepts_realistic_summaries_at_every_level() {
+    let cases: Vec<Value> =
+        serde_json::from_str(include_str!("../../../tests/data/summaries.json")).unwrap();
+    let mut rejections = Vec::new();
+
+    for case in &cases {
+        let facts = build_case_facts(case);
+        for summary in case["summaries"].as_array().unwrap() {
+            if let Err(rejection) = validate_summary(summary.as_str().unwrap(), &facts) {
+                rejections.push((rejection, summary));
+            }
+        }
+    }
+
+    assert_eq!(rejections, []);
 }
 
 #[test]

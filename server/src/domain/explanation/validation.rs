@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 use regex::{Captures, Regex};
 use unicode_normalization::UnicodeNormalization;
 
-use super::figures::extract_figures;
+use super::figures::contains_ungrounded_figure;
 use super::{MoveFacts, contains_order_instruction};
 
 const MAX_SUMMARY_CHARACTER_COUNT: usize = 1200;
@@ -16,7 +16,9 @@ const MAX_SUMMARY_CHARACTER_COUNT: usize = 1200;
 pub enum SummaryRejection {
     #[error("the summary is longer than {MAX_SUMMARY_CHARACTER_COUNT} characters")]
     TooLong,
-    #[error("the summary tells the reader to buy, sell, hold or size a position")]
+    #[error(
+        "the summary addresses the reader, gives advice or evaluates a trade, instead of only describing what happened"
+    )]
     OrderInstruction,
     #[error("the summary cites no source, or a number that is not in sources")]
     InvalidCitation,
@@ -28,21 +30,30 @@ pub enum SummaryRejection {
 
 static CITATION_LIST: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern(r"\[[0-9]+(?:, ?[0-9]+)+\]"));
-static CITATION: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"\[([0-9]+)\]"));
+static CITATION_RANGE: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"\[([0-9])[-–~]([0-9])\]"));
+/// Any bracket with a digit, so that a malformed citation such as `[Source 9]` is checked too.
+static CITATION: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"\[([^\[\]]*[0-9][^\[\]]*)\]"));
 static URL: LazyLock<Regex> = LazyLock::new(|| {
     compile_pattern(r"(?i)://|www\.|\]\([^)\s]*[./:]|mailto:|[a-z0-9]\.[a-z]{2,}/")
 });
 static DOMAIN_NAME: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"(?:[A-Za-z0-9-]+\.)+(?:[a-z]{2,}|COM|NET|ORG)"));
+    LazyLock::new(|| compile_pattern(r"(?:[A-Za-z0-9-]+\.)+(?:[a-z]{2,}|(?i:com|net|org))"));
 
 fn compile_pattern(pattern: &str) -> Regex {
     Regex::new(pattern).expect("validation patterns are valid regular expressions")
 }
 
-/// Returns `text` as one paragraph with `[1, 2]` written as `[1][2]`, if it passes every check
+/// Returns `text` as one paragraph with `[1, 2]` and `[1-2]` written as `[1][2]`, if it passes every check
 /// against `facts`, the data that the model was given.
 pub fn validate_summary(text: &str, facts: &MoveFacts) -> Result<String, SummaryRejection> {
-    let text: String = text.nfkc().filter(|character| *character != '*').collect();
+    let text = text
+        .nfkc()
+        .collect::<String>()
+        .replace('*', "")
+        .replace('【', "[")
+        .replace('】', "]");
     if text.chars().count() > MAX_SUMMARY_CHARACTER_COUNT {
         return Err(SummaryRejection::TooLong);
     }
@@ -51,19 +62,31 @@ pub fn validate_summary(text: &str, facts: &MoveFacts) -> Result<String, Summary
         return Err(SummaryRejection::OrderInstruction);
     }
     let paragraph = text.split_whitespace().collect::<Vec<_>>().join(" ");
-    let summary = CITATION_LIST.replace_all(&paragraph, |list: &Captures| {
-        list[0].replace(' ', "").replace(',', "][")
-    });
+    let summary = split_citations(&paragraph);
     if !has_valid_citations(&summary, facts.sources.len()) {
         return Err(SummaryRejection::InvalidCitation);
     }
     if contains_link(&summary, facts) {
         return Err(SummaryRejection::Link);
     }
-    if contains_ungrounded_figure(&summary, facts) {
+    if contains_ungrounded_figure(&summary, &facts.format_json().nfkc().collect::<String>()) {
         return Err(SummaryRejection::UngroundedFigure);
     }
-    Ok(summary.into_owned())
+    Ok(summary)
+}
+
+fn split_citations(paragraph: &str) -> String {
+    let text = CITATION_RANGE.replace_all(paragraph, |range: &Captures| {
+        let digits = range[1].as_bytes()[0]..=range[2].as_bytes()[0];
+        digits
+            .map(|digit| format!("[{}]", char::from(digit)))
+            .collect::<String>()
+    });
+    CITATION_LIST
+        .replace_all(&text, |list: &Captures| {
+            list[0].replace(' ', "").replace(',', "][")
+        })
+        .into_owned()
 }
 
 fn has_valid_citations(summary: &str, source_count: usize) -> bool {
@@ -77,25 +100,16 @@ fn has_valid_citations(summary: &str, source_count: usize) -> bool {
 
 /// A domain name passes only as the asset's name (Amazon.com) or an outlet, never from a headline.
 fn contains_link(summary: &str, facts: &MoveFacts) -> bool {
-    let known_names: Vec<String> = facts
+    let known_domain_names: Vec<String> = facts
         .sources
         .iter()
         .map(|source| &source.outlet)
         .chain([&facts.name])
-        .map(|name| name.to_lowercase())
+        .flat_map(|name| DOMAIN_NAME.find_iter(name))
+        .map(|domain_name| domain_name.as_str().to_lowercase())
         .collect();
     URL.is_match(summary)
-        || DOMAIN_NAME.find_iter(summary).any(|domain_name| {
-            let domain_name = domain_name.as_str().to_lowercase();
-            !known_names.iter().any(|name| name.contains(&domain_name))
-        })
-}
-
-fn contains_ungrounded_figure(summary: &str, facts: &MoveFacts) -> bool {
-    let input_figures = extract_figures(&facts.format_json().nfkc().collect::<String>());
-    extract_figures(summary).iter().any(|figure| {
-        !input_figures
-            .iter()
-            .any(|input| figure.is_rounding_of(input))
-    })
+        || DOMAIN_NAME
+            .find_iter(summary)
+            .any(|domain_name| !known_domain_names.contains(&domain_name.as_str().to_lowercase()))
 }
