@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   buildChartLayout,
+  findCeilingLabelAnchor,
   findExtremes,
   PLOT_BOTTOM,
   PLOT_TOP,
@@ -72,4 +73,22 @@ test('at any price scale, each close is one vertex inside the plot', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('the ceiling label goes under its line when the price runs just above it', () => {
+  const points = buildPoints([50, ...Array(98).fill(108), 150]);
+  const layout = buildChartLayout(points, 100, WIDTH);
+
+  const {top} = findCeilingLabelAnchor(points, layout, 100);
+
+  expect(top).toBeGreaterThan(layout.scaleY(100));
+});
+
+test('the ceiling label stays inside the plot when the ceiling is the lowest price', () => {
+  const points = buildPoints([150, ...Array(99).fill(104)]);
+  const layout = buildChartLayout(points, 100, WIDTH);
+
+  const {top} = findCeilingLabelAnchor(points, layout, 100);
+
+  expect(top).toBeLessThan(PLOT_BOTTOM);
 });

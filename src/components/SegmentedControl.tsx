@@ -6,15 +6,8 @@ import {useServices} from '../contexts/ServicesContext';
 import {useColors} from '../contexts/ThemeContext';
 import useIsLargeText from '../hooks/useIsLargeText';
 import AppText from './AppText';
+import type {OptionPickerProps} from './OptionPickerProps';
 import PressableButton from './PressableButton';
-
-type SegmentedControlProps<Value extends string> = {
-  label: string;
-  options: readonly Value[];
-  value: Value;
-  getOptionLabel: (option: Value) => string;
-  onChange: (option: Value) => void;
-};
 
 export default function SegmentedControl<Value extends string>({
   label,
@@ -22,7 +15,7 @@ export default function SegmentedControl<Value extends string>({
   value,
   getOptionLabel,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: OptionPickerProps<Value>): ReactElement {
   const colors = useColors();
   const {triggerHaptic} = useServices();
   const isStacked = useIsLargeText() && options.length > 2;

@@ -146,7 +146,7 @@ export const en = {
     ceilingLabel: {buy: 'Pay no more than', pass: 'Wait below'},
     ceilingGap: '{{gap}} below the price',
     allocationLabel: 'Share of your cash',
-    allocationWithoutCash: 'At most, for this asset',
+    allocationWithoutCash: 'The most to put in',
     allocationOnPass: 'Sit this one out',
     shares_one: '{{amount}} · about 1 share',
     shares_other: '{{amount}} · about {{quantity}} shares',
@@ -214,8 +214,8 @@ export const en = {
       pass: 'Be patient. At {{distance}} below its 1-year high, the discount is not enough on its own.',
     },
     low_discount: {
-      buy: 'No margin of safety: it is within 10% of its 1-year high, so don’t pay above the ceiling.',
-      pass: 'No margin of safety: it is within 10% of its 1-year high, and you can afford to wait.',
+      buy: 'No margin of safety. It is near its 1-year high, so stick to the ceiling.',
+      pass: 'No margin of safety. It is near its 1-year high, and you can wait.',
     },
   },
   chart: {

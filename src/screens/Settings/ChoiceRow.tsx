@@ -3,25 +3,21 @@ import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
 import type {IconName} from '../../components/Icon';
+import type {OptionPickerProps} from '../../components/OptionPickerProps';
 import RadioIndicator from '../../components/RadioIndicator';
 import Sheet from '../../components/Sheet';
 import PressableButton from '../../components/PressableButton';
 import theme from '../../constants/theme';
 import SettingsRow from './SettingsRow';
 
-type ChoiceRowProps<Value extends string> = {
+type ChoiceRowProps<Value extends string> = OptionPickerProps<Value> & {
   icon: IconName;
-  title: string;
-  options: readonly Value[];
-  value: Value;
-  getOptionLabel: (option: Value) => string;
-  onChange: (option: Value) => void;
 };
 
 /** A settings row that opens its options in a sheet. */
 export default function ChoiceRow<Value extends string>({
   icon,
-  title,
+  label,
   options,
   value,
   getOptionLabel,
@@ -38,13 +34,13 @@ export default function ChoiceRow<Value extends string>({
     <>
       <SettingsRow
         icon={icon}
-        title={title}
+        title={label}
         value={getOptionLabel(value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={title}>
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={label}>
             {options.map(option => (
               <PressableButton
                 key={option}

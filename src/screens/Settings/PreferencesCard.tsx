@@ -38,7 +38,7 @@ export default function PreferencesCard(): ReactElement {
       <RowList>
         <ChoiceRow
           icon="language-outline"
-          title={t('settings.language')}
+          label={t('settings.language')}
           options={['system', 'en', 'ko']}
           value={language}
           getOptionLabel={option => t(`settings.languages.${option}`)}
@@ -46,7 +46,7 @@ export default function PreferencesCard(): ReactElement {
         />
         <ChoiceRow
           icon="contrast-outline"
-          title={t('settings.appearance')}
+          label={t('settings.appearance')}
           options={['system', 'light', 'dark']}
           value={appearance}
           getOptionLabel={option => t(`settings.appearances.${option}`)}
@@ -54,7 +54,7 @@ export default function PreferencesCard(): ReactElement {
         />
         <ChoiceRow
           icon="color-palette-outline"
-          title={t('settings.risingColor')}
+          label={t('settings.risingColor')}
           options={['system', 'green', 'red']}
           value={risingColor}
           getOptionLabel={option => t(`settings.risingColors.${option}`)}

@@ -11,14 +11,19 @@ import type {ChartPoint} from '../../../services/backtest';
 import {formatPrice, formatTickPrice} from '../../../utils/formatNumber';
 import AnchoredRow from './AnchoredRow';
 import {
+  findCeilingLabelAnchor,
   findExtremes,
+  LABEL_GAP,
+  LABEL_HEIGHT,
   PLOT_BOTTOM,
   PLOT_TOP,
   type ChartLayout,
 } from './chartLayout';
 
-const LABEL_HEIGHT = 18;
-const LABEL_GAP = 3;
+const EXTREME_LABEL_TOPS = {
+  high: PLOT_TOP - LABEL_HEIGHT - LABEL_GAP,
+  low: PLOT_BOTTOM + LABEL_GAP,
+};
 
 type ChartLabelsProps = {
   asset: Asset;
@@ -38,19 +43,13 @@ export default function ChartLabels({
   const language = useLanguage();
   const colors = useColors();
   const extremes = findExtremes(points);
-  const ceilingY = layout.scaleY(entryCeiling);
-  const fitsAboveLine = ceilingY - LABEL_HEIGHT - LABEL_GAP >= PLOT_TOP;
-  const extremeTops = {
-    high: PLOT_TOP - LABEL_HEIGHT - LABEL_GAP,
-    low: PLOT_BOTTOM + LABEL_GAP,
-  };
 
   return (
     <>
       {(['high', 'low'] as const).map(extreme => (
         <AnchoredRow
           key={extreme}
-          top={extremeTops[extreme]}
+          top={EXTREME_LABEL_TOPS[extreme]}
           position={extremes[extreme].index / (points.length - 1)}>
           <AppText variant="label" color="textSecondary">
             {t(`chart.${extreme}`, {
@@ -63,13 +62,7 @@ export default function ChartLabels({
           </AppText>
         </AnchoredRow>
       ))}
-      <AnchoredRow
-        top={
-          fitsAboveLine
-            ? ceilingY - LABEL_HEIGHT - LABEL_GAP
-            : ceilingY + LABEL_GAP
-        }
-        position={0}>
+      <AnchoredRow {...findCeilingLabelAnchor(points, layout, entryCeiling)}>
         <AppText
           variant="label"
           weight="semiBold"

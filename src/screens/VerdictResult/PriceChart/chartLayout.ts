@@ -10,6 +10,9 @@ export const STRIP_TOP = 182;
 export const STRIP_HEIGHT = 6;
 export const CHART_HEIGHT = STRIP_TOP + STRIP_HEIGHT;
 export const MARKER_RADIUS = 4;
+export const LABEL_HEIGHT = 18;
+export const LABEL_GAP = 3;
+const ESTIMATED_CEILING_LABEL_WIDTH = 140;
 
 export type ChartLayout = {
   width: number;
@@ -65,4 +68,35 @@ export function findExtremes(
     high: {index: closes.indexOf(high), close: high},
     low: {index: closes.indexOf(low), close: low},
   };
+}
+
+/** A label's top, and its horizontal position from 0 (left edge) to 1 (right edge). */
+type LabelAnchor = {top: number; position: number};
+
+/** Returns the anchor beside the ceiling's line, inside the plot, that covers the fewest closes. */
+export function findCeilingLabelAnchor(
+  points: readonly ChartPoint[],
+  {width, scaleX, scaleY}: ChartLayout,
+  entryCeiling: number,
+): LabelAnchor {
+  function countCoveredCloses({top, position}: LabelAnchor): number {
+    const left = position * (width - ESTIMATED_CEILING_LABEL_WIDTH);
+    return points.filter(({close}, index) => {
+      const [x, y] = [scaleX(index) - left, scaleY(close) - top];
+      return (
+        x >= 0 &&
+        x <= ESTIMATED_CEILING_LABEL_WIDTH &&
+        y >= 0 &&
+        y <= LABEL_HEIGHT
+      );
+    }).length;
+  }
+
+  const lineY = scaleY(entryCeiling);
+  return [lineY - LABEL_HEIGHT - LABEL_GAP, lineY + LABEL_GAP]
+    .filter(top => top >= PLOT_TOP && top + LABEL_HEIGHT <= PLOT_BOTTOM)
+    .flatMap(top => [0, 0.45, 0.9].map(position => ({top, position})))
+    .reduce((best, anchor) =>
+      countCoveredCloses(anchor) < countCoveredCloses(best) ? anchor : best,
+    );
 }
