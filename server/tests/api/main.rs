@@ -24,3 +24,4 @@ mod sessions;
 mod status;
 mod support;
 mod upstream_faults;
+mod upstream_retry;

@@ -9,7 +9,7 @@ use std::time::Duration;
 
 use chrono::{DateTime, TimeDelta, Utc};
 use reqwest::header::{HeaderMap, RETRY_AFTER};
-use reqwest::{RequestBuilder, Response, StatusCode};
+use reqwest::{Method, RequestBuilder, Response, StatusCode, retry};
 use serde::de::DeserializeOwned;
 use tokio::time::{Instant, timeout_at};
 use url::Url;
@@ -101,7 +101,9 @@ pub struct UpstreamClient {
 
 impl UpstreamClient {
     pub fn new(base_url: Url, options: UpstreamOptions) -> reqwest::Result<Self> {
-        let builder = reqwest::Client::builder().user_agent(&options.user_agent);
+        let builder = reqwest::Client::builder()
+            .user_agent(&options.user_agent)
+            .retry(build_retry_policy(&base_url));
         let builder = match options.tls_backend {
             TlsBackend::Rustls => builder.tls_backend_rustls(),
             TlsBackend::Native => builder.tls_backend_native(),
@@ -195,6 +197,20 @@ impl UpstreamClient {
         }
         Err(ProviderError::Status(status.as_u16()))
     }
+}
+
+/// A host can close an idle connection just as it is reused, so a GET without a response is sent once more.
+fn build_retry_policy(base_url: &Url) -> retry::Builder {
+    let host = base_url.host_str().unwrap_or_default().to_owned();
+    retry::for_host(host)
+        .max_retries_per_request(1)
+        .classify_fn(|attempt| {
+            if attempt.method() == Method::GET && attempt.error().is_some() {
+                attempt.retryable()
+            } else {
+                attempt.success()
+            }
+        })
 }
 
 async fn read_limited_body(mut response: Response, limit_bytes: usize) -> ProviderResult<Vec<u8>> {
