@@ -1,9 +1,7 @@
 //! Derives the search keys of each asset and sorts them into one table per kind of match.
 
-use std::sync::Arc;
-
-use super::key_table::{KeyEntry, KeyTable};
-use super::normalization::{find_inner_boundaries, normalize_text, normalize_to_initials};
+use super::key_table::KeyTable;
+use super::normalization::{find_suffix_offsets, normalize_text, normalize_to_initials};
 use super::spelling::SpellingIndex;
 use crate::domain::asset::Asset;
 use crate::domain::asset_name::{get_aliases, get_english_name, get_short_name};
@@ -22,6 +20,7 @@ const GROUP_NAME_SPELLINGS: [(&str, &str); 9] = [
     ("SK", "에스케이"),
 ];
 
+#[derive(Default)]
 pub struct AssetKeys {
     pub tickers: KeyTable,
     pub names: KeyTable,
@@ -37,32 +36,18 @@ pub struct AssetKeys {
 impl AssetKeys {
     /// The tables refer to an asset by its index in `assets`.
     pub fn new<'a>(assets: impl Iterator<Item = &'a Asset>) -> Self {
-        let mut builder = Builder::default();
+        let mut keys = Self::default();
         for (asset_index, asset) in assets.enumerate() {
-            builder.add_asset(asset, asset_index);
+            keys.add_asset(asset, asset_index);
         }
-        Self {
-            tickers: KeyTable::new(builder.tickers),
-            names: KeyTable::new(builder.names),
-            initials: KeyTable::new(builder.initials),
-            word_suffixes: KeyTable::new(builder.word_suffixes),
-            inner_suffixes: KeyTable::new(builder.inner_suffixes),
-            spellings: builder.spellings,
-        }
+        keys.tickers.sort();
+        keys.names.sort();
+        keys.initials.sort();
+        keys.word_suffixes.sort();
+        keys.inner_suffixes.sort();
+        keys
     }
-}
 
-#[derive(Default)]
-struct Builder {
-    tickers: Vec<KeyEntry>,
-    names: Vec<KeyEntry>,
-    initials: Vec<KeyEntry>,
-    word_suffixes: Vec<KeyEntry>,
-    inner_suffixes: Vec<KeyEntry>,
-    spellings: SpellingIndex,
-}
-
-impl Builder {
     fn add_asset(&mut self, asset: &Asset, asset_index: usize) {
         let symbol = asset.symbol.as_str();
         self.add_ticker(symbol, asset_index);
@@ -82,43 +67,35 @@ impl Builder {
             let short_name = get_short_name(name);
             self.add_short_name(short_name, asset_index);
             if short_name != name {
-                self.add_name(name, asset_index);
+                self.names.add_key(&normalize_text(name), asset_index);
             }
             if short_name.contains('&') {
-                self.add_name(&short_name.replace('&', "and"), asset_index);
+                let key = normalize_text(&short_name.replace('&', "and"));
+                self.names.add_key(&key, asset_index);
             }
         }
     }
 
     fn add_ticker(&mut self, ticker: &str, asset_index: usize) {
-        let key = normalize_text(ticker).into();
-        self.tickers.push(KeyEntry::new(&key, 0, asset_index));
+        let key = normalize_text(ticker);
+        self.tickers.add_key(&key, asset_index);
         // Similar KRX codes belong to unrelated companies.
         if !key.starts_with(|character: char| character.is_ascii_digit()) {
             self.spellings.add_term(&key, asset_index);
         }
     }
 
-    fn add_name(&mut self, name: &str, asset_index: usize) -> Arc<str> {
-        let key = normalize_text(name).into();
-        self.names.push(KeyEntry::new(&key, 0, asset_index));
-        key
-    }
-
     fn add_short_name(&mut self, short_name: &str, asset_index: usize) {
-        let key = self.add_name(short_name, asset_index);
-        for boundary in find_inner_boundaries(short_name) {
-            let entry = KeyEntry::new(&key, boundary.byte_offset, asset_index);
-            if boundary.is_word_start {
-                self.word_suffixes.push(entry);
-            } else {
-                self.inner_suffixes.push(entry);
-            }
-        }
-
+        let key = normalize_text(short_name);
+        self.names.add_key(&key, asset_index);
+        let offsets = find_suffix_offsets(short_name);
+        self.word_suffixes
+            .add_suffixes(&key, &offsets.word_starts, asset_index);
+        self.inner_suffixes
+            .add_suffixes(&key, &offsets.inside_words, asset_index);
         if !short_name.is_ascii() {
-            let initials = normalize_to_initials(short_name).into();
-            self.initials.push(KeyEntry::new(&initials, 0, asset_index));
+            self.initials
+                .add_key(&normalize_to_initials(short_name), asset_index);
         }
 
         self.spellings.add_term(&key, asset_index);

@@ -58,17 +58,17 @@ pub fn normalize_to_initials(name: &str) -> String {
     normalize_text(&initials)
 }
 
-/// The position in a search key at which a letter, digit or syllable of the name begins.
-#[derive(Debug, PartialEq)]
-pub struct Boundary {
-    pub byte_offset: usize,
-    pub is_word_start: bool,
+/// The byte offsets in a search key at which a letter, digit or syllable of the name begins.
+#[derive(Default)]
+pub struct SuffixOffsets {
+    pub word_starts: Vec<usize>,
+    pub inside_words: Vec<usize>,
 }
 
-/// Returns the boundaries in `normalize_text(name)` after the first. A word starts after a space or
+/// Returns the offsets in `normalize_text(name)` other than 0. A word starts after a space or
 /// punctuation, at a capital after a lowercase letter, and where the script changes ("SK하이닉스").
-pub fn find_inner_boundaries(name: &str) -> Vec<Boundary> {
-    let mut boundaries = Vec::new();
+pub fn find_suffix_offsets(name: &str) -> SuffixOffsets {
+    let mut offsets = SuffixOffsets::default();
     let mut byte_offset = 0;
     let mut previous = ' ';
     for character in name.nfc() {
@@ -77,15 +77,16 @@ pub fn find_inner_boundaries(name: &str) -> Vec<Boundary> {
             let is_word_start = !previous.is_alphanumeric()
                 || previous.is_ascii() != character.is_ascii()
                 || (previous.is_lowercase() && character.is_uppercase());
-            boundaries.push(Boundary {
-                byte_offset,
-                is_word_start,
-            });
+            if is_word_start {
+                offsets.word_starts.push(byte_offset);
+            } else {
+                offsets.inside_words.push(byte_offset);
+            }
         }
         byte_offset += key_length;
         previous = character;
     }
-    boundaries
+    offsets
 }
 
 #[cfg(test)]
@@ -149,12 +150,9 @@ mod tests {
         let name = "KakaoBank co-op뱅크";
         let key = normalize_text(name);
 
-        let suffixes: Vec<&str> = find_inner_boundaries(name)
-            .iter()
-            .filter(|boundary| boundary.is_word_start)
-            .map(|boundary| &key[boundary.byte_offset..])
-            .collect();
+        let offsets = find_suffix_offsets(name).word_starts;
 
+        let suffixes: Vec<_> = offsets.iter().map(|offset| &key[*offset..]).collect();
         let expected = ["bankcoop뱅크", "coop뱅크", "op뱅크", "뱅크"].map(normalize_text);
         assert_eq!(suffixes, expected);
     }
@@ -169,10 +167,11 @@ mod tests {
         }
 
         #[test]
-        fn boundaries_are_character_boundaries_of_the_key(name in "\\PC{0,20}") {
+        fn offsets_are_character_boundaries_of_the_key(name in "\\PC{0,20}") {
             let key = normalize_text(&name);
-            for boundary in find_inner_boundaries(&name) {
-                prop_assert!(key.is_char_boundary(boundary.byte_offset));
+            let offsets = find_suffix_offsets(&name);
+            for offset in [offsets.word_starts, offsets.inside_words].concat() {
+                prop_assert!(key.is_char_boundary(offset));
             }
         }
     }
