@@ -124,6 +124,14 @@ describe('a request that takes over 8 s', () => {
     expect(getAlerts()).toEqual([BANNER]);
   });
 
+  test('is retried at once from the banner', async () => {
+    api.clearFaultsAndDelays();
+
+    await pressButton('Refresh');
+
+    expect(getAlerts()).toEqual([]);
+  });
+
   test('is retried until it succeeds', async () => {
     api.clearFaultsAndDelays();
 

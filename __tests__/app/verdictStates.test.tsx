@@ -78,7 +78,7 @@ test.each([
   {
     zScore: -3,
     alerts: [
-      'The latest move is extreme | It is 3.0× the usual daily move. Find out why before you act.',
+      'The latest move is extreme | It is 3.0× the usual daily move. Find out why first.',
     ],
   },
 ])('the extreme warning at z = $zScore', async ({zScore, alerts}) => {

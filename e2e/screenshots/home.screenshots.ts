@@ -31,7 +31,7 @@ defineScreenshot('home-error', async ({app, api}) => {
   return app.getText(app.t('errors.unavailable.title'));
 });
 
-defineScreenshot('home-offline', async ({app, api}) => {
+defineScreenshot('home-offline', async ({app, api, page}) => {
   await app.launch({favorites: ['NVDA']});
   await page
     .getByTestId('favorite-NVDA')

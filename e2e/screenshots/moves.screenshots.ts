@@ -1,7 +1,7 @@
 import type {MoversResponse, Quote, SourcesResponse} from '../../src/api/types';
 import type {AppDriver} from '../support/AppDriver';
 import {defineFullScreenshot, defineScreenshot} from './defineScreenshot';
-import {LONG_NAMES} from './stressCases';
+import {lengthenNames, LONG_NAMES} from './stressCases';
 
 async function launchMovers(app: AppDriver) {
   await app.launch();
@@ -123,6 +123,13 @@ defineFullScreenshot(
     return page.getByTestId('summary');
   },
 );
+
+defineFullScreenshot('move-long-name', async ({app, api, page}) => {
+  await lengthenNames(api);
+  await launchMoveDetail(app, 'AAPL');
+  await app.pressButton(app.t('verdict.addToWatchlist'));
+  return page.getByTestId('summary');
+});
 
 defineScreenshot('move-halted', async ({app}) => {
   await launchMoveDetail(app, '001570');

@@ -1,4 +1,4 @@
-import type {CandlesResponse, Quote} from '../../src/api/types';
+import type {CandlesResponse, Quote, SearchResponse} from '../../src/api/types';
 import type {ApiInterceptor} from '../support/ApiInterceptor';
 
 export const LONG_NAMES = {
@@ -29,4 +29,16 @@ export async function scalePrices(
       })),
     }),
   );
+}
+
+/** Gives every search match and quote the long names. */
+export async function lengthenNames(api: ApiInterceptor) {
+  await api.modifyResponses<SearchResponse>('/search', body => ({
+    ...body,
+    assets: body.assets.map(asset => ({...asset, ...LONG_NAMES})),
+  }));
+  await api.modifyResponses<Quote>('/quote/', quote => ({
+    ...quote,
+    asset: {...quote.asset, ...LONG_NAMES},
+  }));
 }

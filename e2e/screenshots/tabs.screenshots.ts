@@ -26,6 +26,12 @@ defineScreenshot('watchlist-content', async ({app}) => {
   return getRow(app, 'NVDA').getByText(app.t('decisions.buy'));
 });
 
+defineScreenshot('watchlist-verdict-changed', async ({app}) => {
+  await app.launch({favorites: FAVORITES, lastOpenedDecision: 'buy'});
+  await app.selectTab('Watchlist');
+  return getRow(app, 'KO').getByText(app.t('decisions.pass'));
+});
+
 defineScreenshot('watchlist-empty', async ({app}) => {
   await launchWatchlist(app, []);
   return app.getText(app.t('watchlist.find'));

@@ -1,19 +1,14 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import type {Page} from '@playwright/test';
-import type {
-  CandlesResponse,
-  MacroResponse,
-  Quote,
-  SearchResponse,
-} from '../../src/api/types';
+import type {CandlesResponse, MacroResponse, Quote} from '../../src/api/types';
 import type {AppDriver} from '../support/AppDriver';
 import {
   defineFullScreenshot,
   defineScreenshot,
   getScreenshotPath,
 } from './defineScreenshot';
-import {LONG_NAMES, scalePrices} from './stressCases';
+import {lengthenNames, scalePrices} from './stressCases';
 
 const CASH = {cashAmount: 10_000, cashCurrency: 'USD'} as const;
 
@@ -168,11 +163,8 @@ defineScreenshot('verdict-large-price', async ({app, api, page}) => {
 });
 
 defineScreenshot('verdict-tiny-price-long-name', async ({app, api, page}) => {
+  await lengthenNames(api);
   await scalePrices(api, await getQuote(page, 'BTC-USD'), 0.00000644);
-  await api.modifyResponses<SearchResponse>('/search', body => ({
-    ...body,
-    assets: body.assets.map(asset => ({...asset, ...LONG_NAMES})),
-  }));
   await launchVerdict(app, 'BTC-USD');
   return page.getByTestId('decision');
 });
@@ -207,3 +199,13 @@ for (const [decision, symbol] of Object.entries({
     return shareVerdict(app, `share-card-${decision}`);
   });
 }
+
+defineScreenshot('share-sheet-expired', async ({app, api}) => {
+  await lengthenNames(api);
+  await api.modifyResponses<CandlesResponse>('/candles/', body => ({
+    isStale: true,
+    candles: body.candles.slice(-100),
+  }));
+  await launchVerdict(app, 'BTC-KRW');
+  return shareVerdict(app, 'share-card-expired');
+});

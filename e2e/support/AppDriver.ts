@@ -2,6 +2,7 @@ import {expect, type Page} from '@playwright/test';
 import type {Asset, Language} from '../../src/api/types';
 import {createI18n} from '../../src/i18n/createI18n';
 import type {HomeTabParamList} from '../../src/navigation/types';
+import type {Decision} from '../../src/services/verdict';
 import {DEFAULT_SETTINGS, type Settings} from '../../src/store/settingsSlice';
 import {seedStorage} from './storage';
 
@@ -9,6 +10,8 @@ type LaunchOptions = {
   settings?: Partial<Settings>;
   /** A symbol stands for the server's asset. */
   favorites?: (string | Asset)[];
+  /** Of every favorite. */
+  lastOpenedDecision?: Decision | null;
   recentSearches?: string[];
 };
 
@@ -33,6 +36,7 @@ export class AppDriver {
   async launch({
     settings,
     favorites = [],
+    lastOpenedDecision = null,
     recentSearches = [],
   }: LaunchOptions = {}) {
     const now = new Date().toISOString();
@@ -43,7 +47,7 @@ export class AppDriver {
       watchlist: favoriteAssets.map(asset => ({
         asset,
         addedAt: now,
-        lastOpenedDecision: null,
+        lastOpenedDecision,
       })),
       recentSearches: searchedAssets.map(asset => ({asset, searchedAt: now})),
     });

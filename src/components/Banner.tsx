@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import theme from '../constants/theme';
@@ -12,6 +12,7 @@ type BannerProps = {
   title: string;
   description: string;
   tone?: Tone;
+  action?: ReactNode;
 };
 
 export default function Banner({
@@ -19,17 +20,15 @@ export default function Banner({
   title,
   description,
   tone = 'warning',
+  action,
 }: BannerProps): ReactElement {
   const colors = useColors();
   const {background, foreground} = TONE_COLORS[tone];
 
   return (
-    <View
-      accessible
-      role="alert"
-      style={[styles.banner, {backgroundColor: colors[background]}]}>
+    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon name={icon} size={22} color={foreground} />
-      <View style={styles.text}>
+      <View accessible role="alert" style={styles.text}>
         <AppText weight="semiBold" color={foreground}>
           {title}
         </AppText>
@@ -37,6 +36,7 @@ export default function Banner({
           {description}
         </AppText>
       </View>
+      {action}
     </View>
   );
 }
@@ -46,8 +46,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.md,
-    padding: theme.spacing.md,
+    paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radii.control,
   },
-  text: {flex: 1},
+  text: {flex: 1, paddingVertical: theme.spacing.md},
 });

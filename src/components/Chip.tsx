@@ -24,6 +24,7 @@ export default function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const colors = useColors();
+  const isOption = isSelected !== undefined;
   const fill = isSelected
     ? {
         backgroundColor: colors.inverseSurface,
@@ -33,11 +34,11 @@ export default function Chip({
 
   return (
     <PressableButton
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isOption ? 'radio' : 'button'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.chip, fill]}>
+      style={[styles.chip, isOption && styles.option, fill]}>
       {icon && <Icon name={icon} size={16} color="text" />}
       <AppText
         weight="semiBold"
@@ -60,4 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.pill,
     borderWidth: 1,
   },
+  // Options share the row's width.
+  option: {flexGrow: 1, paddingHorizontal: 7},
 });

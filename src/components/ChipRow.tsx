@@ -19,5 +19,5 @@ export default function ChipRow(props: ScrollViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexGrow: 0, marginHorizontal: -theme.spacing.lg},
-  content: {paddingHorizontal: theme.spacing.lg, gap: 6},
+  content: {flexGrow: 1, paddingHorizontal: theme.spacing.lg, gap: 6},
 });

@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   },
   // The drawing leaves room on the left for an arm, which the idle pose lacks.
   centeredMascot: {marginRight: 21},
+
   button: {marginTop: theme.spacing.md, paddingHorizontal: theme.spacing.xl},
 });

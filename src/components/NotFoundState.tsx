@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import type {Asset} from '../api/types';
+import theme from '../constants/theme';
 import AppText from './AppText';
 import AssetList from './AssetList';
 import Card from './Card';
+import Mascot from './Mascot/Mascot';
 import MessageState from './MessageState';
 
 type NotFoundStateProps = {
@@ -29,8 +32,16 @@ export default function NotFoundState({
   }
   return (
     <>
-      <Card title={title}>
-        <AppText color="textSecondary">{description}</AppText>
+      <Card>
+        <View style={styles.row}>
+          <View style={styles.text}>
+            <AppText variant="cardTitle" role="heading">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{description}</AppText>
+          </View>
+          <Mascot pose="searching" width={96} style={styles.mascot} />
+        </View>
       </Card>
       <AssetList
         title={t('search.suggestions')}
@@ -40,3 +51,10 @@ export default function NotFoundState({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: theme.spacing.sm},
+  text: {flex: 1, gap: theme.spacing.xs},
+  // The mascot stands on the card's bottom edge, through its padding.
+  mascot: {alignSelf: 'flex-end', marginBottom: -theme.spacing.lg},
+});

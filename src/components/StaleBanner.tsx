@@ -6,18 +6,21 @@ import useLanguage from '../hooks/useLanguage';
 import useNow from '../hooks/useNow';
 import {formatAge} from '../utils/formatDate';
 import Banner from './Banner';
+import IconButton from './IconButton';
 
 type StaleBannerProps = {
   failure: FailureKind;
   subject: 'prices' | 'verdict';
   /** When the data on screen was last current (RFC 3339), or null when there is none. */
   currentAt: string | null;
+  onRetry: () => void;
 };
 
 export default function StaleBanner({
   failure,
   subject,
   currentAt,
+  onRetry,
 }: StaleBannerProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
@@ -26,6 +29,15 @@ export default function StaleBanner({
   return (
     <Banner
       icon="cloud-offline-outline"
+      action={
+        <IconButton
+          icon="refresh"
+          label={t('common.refresh')}
+          size={20}
+          color="warning"
+          onPress={() => onRetry()}
+        />
+      }
       title={t(`errors.${failure}.title`)}
       description={
         currentAt === null

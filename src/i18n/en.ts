@@ -5,6 +5,7 @@ export const en = {
     cancel: 'Cancel',
     close: 'Close',
     loading: 'Loading',
+    refresh: 'Refresh',
     retry: 'Retry',
     tryAgain: 'Try again',
     sampleData: 'Sample data',
@@ -51,7 +52,7 @@ export const en = {
   errors: {
     offline: {
       title: 'You’re offline',
-      description: 'Check your connection. This will load when you reconnect.',
+      description: 'Check your connection.\nThis will load when you reconnect.',
     },
     unreachable: {
       title: 'Can’t reach the server',
@@ -59,7 +60,7 @@ export const en = {
     },
     timeout: {
       title: 'The connection is slow',
-      description: 'There was no answer in time. Try again in a moment.',
+      description: 'There was no answer in time.\nTry again in a moment.',
     },
     rateLimited: {
       title: 'Too many requests',
@@ -67,7 +68,7 @@ export const en = {
     },
     unavailable: {
       title: 'Can’t get current data',
-      description: 'Our data source is not answering. Try again in a moment.',
+      description: 'Our data source is not answering.\nTry again in a moment.',
     },
     notFound: {
       title: 'Not found',
@@ -133,7 +134,7 @@ export const en = {
       'Nothing matches “{{query}}”. Check the spelling, or try the ticker.',
     suggestions: 'Did you mean',
     offline:
-      'Search needs a connection. Your recent searches and watchlist still open.',
+      'Search needs a connection.\nYour recent searches and watchlist still open.',
     tooLongTitle: 'That’s too long',
     tooLongDescription: 'Use {{maxLength}} characters or fewer.',
   },
@@ -161,9 +162,9 @@ export const en = {
     expired: 'Expired · {{age}}',
     extremeTitle: 'The latest move is extreme',
     extremeDescription:
-      'It is {{multiple}}× the usual daily move. Find out why before you act.',
+      'It is {{multiple}}× the usual daily move. Find out why first.',
     noSavedVerdict:
-      'There is no saved verdict for {{name}} yet. It will load when you reconnect.',
+      'There is no saved verdict for {{name}} yet.\nIt will load when you reconnect.',
     addToWatchlist: 'Add to watchlist',
     whyMoving: 'Why is it moving?',
     inTheNews: 'In the news',
@@ -305,7 +306,7 @@ export const en = {
     search: 'Search',
     emptyTitle: {gainers: 'No gainers yet', losers: 'No losers yet'},
     emptyDescription:
-      'The list fills once {{market}} is trading. Try another market.',
+      'The list fills once {{market}} is trading.\nTry another market.',
   },
   move: {
     buyOrPass: 'Buy or pass?',
@@ -345,8 +346,7 @@ export const en = {
   },
   browser: {
     failedTitle: 'This page didn’t load',
-    failedDescription:
-      'Check your connection, or go back and pick another source.',
+    failedDescription: 'Check your connection, or pick another source.',
   },
   watchlist: {
     count: '{{favoriteCount}} of {{maxCount}}',

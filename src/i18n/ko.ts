@@ -8,6 +8,7 @@ export const ko: Strings = {
     cancel: '취소',
     close: '닫기',
     loading: '불러오는 중',
+    refresh: '새로고침',
     retry: '다시 시도',
     tryAgain: '다시 시도',
     sampleData: '샘플 데이터',
@@ -49,8 +50,8 @@ export const ko: Strings = {
   },
   errors: {
     offline: {
-      title: '인터넷에 연결되어 있지 않아요',
-      description: '연결 상태를 확인해 주세요. 다시 연결되면 바로 불러올게요.',
+      title: '인터넷 연결이 끊겼어요',
+      description: '연결 상태를 확인해 주세요.\n다시 연결되면 바로 불러올게요.',
     },
     unreachable: {
       title: '서버에 연결할 수 없어요',
@@ -58,7 +59,7 @@ export const ko: Strings = {
     },
     timeout: {
       title: '연결이 느려요',
-      description: '응답이 늦어지고 있어요. 잠시 후 다시 시도해 주세요.',
+      description: '응답이 늦어지고 있어요.\n잠시 후 다시 시도해 주세요.',
     },
     rateLimited: {
       title: '요청이 너무 많아요',
@@ -66,7 +67,8 @@ export const ko: Strings = {
     },
     unavailable: {
       title: '최신 정보를 가져오지 못했어요',
-      description: '정보 제공처가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
+      description:
+        '정보 제공처가 응답하지 않아요.\n잠시 후 다시 시도해 주세요.',
     },
     notFound: {
       title: '종목을 찾을 수 없어요',
@@ -132,7 +134,7 @@ export const ko: Strings = {
       '“{{query}}” 검색 결과가 없어요. 철자를 확인하거나 종목코드로 찾아보세요.',
     suggestions: '이 종목을 찾으세요?',
     offline:
-      '검색하려면 인터넷 연결이 필요해요. 최근 검색과 관심종목은 열 수 있어요.',
+      '검색하려면 인터넷 연결이 필요해요.\n최근 검색과 관심종목은 열 수 있어요.',
     tooLongTitle: '검색어가 너무 길어요',
     tooLongDescription: '{{maxLength}}자 이내로 입력해 주세요.',
   },
@@ -161,7 +163,7 @@ export const ko: Strings = {
     extremeDescription:
       '평소 하루 등락의 {{multiple}}배예요. 이유부터 확인해 보세요.',
     noSavedVerdict:
-      '저장된 {{name}} 진단이 아직 없어요. 다시 연결되면 바로 불러올게요.',
+      '저장된 {{name}} 진단이 아직 없어요.\n다시 연결되면 바로 불러올게요.',
     addToWatchlist: '관심종목 추가',
     whyMoving: '왜 움직이나요?',
     inTheNews: '관련 소식',
@@ -302,7 +304,7 @@ export const ko: Strings = {
       losers: '아직 내린 종목이 없어요',
     },
     emptyDescription:
-      '{{market}} 거래가 시작되면 채워져요. 다른 시장도 살펴보세요.',
+      '{{market}} 거래가 시작되면 채워져요.\n다른 시장도 살펴보세요.',
   },
   move: {
     buyOrPass: '살까, 말까?',

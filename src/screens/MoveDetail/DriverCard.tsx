@@ -32,7 +32,7 @@ function ChangeBar({
   return (
     <View accessible style={styles.bar}>
       <View style={styles.labels}>
-        <AppText weight="semiBold" style={styles.name}>
+        <AppText weight="semiBold" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         <ChangeText changePct={changePct} />

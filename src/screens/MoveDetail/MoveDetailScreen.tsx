@@ -68,6 +68,7 @@ export default function MoveDetailScreen({
         <StaleBanner
           failure={failure}
           subject="prices"
+          onRetry={refreshScreen}
           currentAt={getQuoteCurrentAt(savedQuote)}
         />
       )}

@@ -57,6 +57,7 @@ export default function MoversList({
         <StaleBanner
           failure={failure}
           subject="prices"
+          onRetry={refetch}
           currentAt={
             data.isStale ? topMover.asOf : new Date(dataUpdatedAt).toISOString()
           }

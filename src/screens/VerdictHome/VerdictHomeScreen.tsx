@@ -12,8 +12,8 @@ export default function VerdictHomeScreen(): ReactElement {
   return (
     <HomeSearch>
       <ScrollView contentContainerStyle={styles.content}>
-        <RecentSearches />
         <StorageErrorBanner />
+        <RecentSearches />
         <MarketTrendCard />
         <WatchlistCard />
       </ScrollView>

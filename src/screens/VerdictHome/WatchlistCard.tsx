@@ -20,7 +20,7 @@ export default function WatchlistCard(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const favorites = useAppSelector(selectSortedFavorites);
-  const {failedSymbols, failure} = useWatchlistQuotes();
+  const {failedSymbols, failure, refetch} = useWatchlistQuotes();
   const age = useWatchlistAge();
 
   if (favorites.length === 0) {
@@ -46,7 +46,7 @@ export default function WatchlistCard(): ReactElement {
 
   return (
     <Card title={t('home.watchlist')} accessory={seeAllButton}>
-      {failure && <WatchlistStaleBanner failure={failure} />}
+      {failure && <WatchlistStaleBanner failure={failure} onRetry={refetch} />}
       <RowList>
         {favorites.slice(0, MAX_ROW_COUNT).map(({asset}) => (
           <FavoriteRow

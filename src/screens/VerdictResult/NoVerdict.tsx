@@ -80,6 +80,7 @@ export function NoVerdictCards({
         <StaleBanner
           failure={failure}
           subject="prices"
+          onRetry={onRetry}
           currentAt={quote.asOf}
         />
       )}

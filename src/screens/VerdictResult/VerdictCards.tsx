@@ -20,11 +20,13 @@ import ValueViewCard from './ValueViewCard';
 type VerdictCardsProps = {
   storedVerdict: StoredVerdict;
   failure: FailureKind | null;
+  onRetry: () => void;
 };
 
 export default function VerdictCards({
   storedVerdict,
   failure,
+  onRetry,
 }: VerdictCardsProps): ReactElement {
   const {t} = useTranslation();
   const {quote, verdict} = storedVerdict;
@@ -35,6 +37,7 @@ export default function VerdictCards({
         <StaleBanner
           failure={failure}
           subject="verdict"
+          onRetry={onRetry}
           currentAt={getVerdictCurrentAt(storedVerdict)}
         />
       )}

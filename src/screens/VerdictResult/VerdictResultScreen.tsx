@@ -75,7 +75,11 @@ export default function VerdictResultScreen({
           }
           footer={<VerdictActions asset={asset} />}
           onRefresh={refetch}>
-          <VerdictCards storedVerdict={storedVerdict} failure={failure} />
+          <VerdictCards
+            storedVerdict={storedVerdict}
+            failure={failure}
+            onRetry={refetch}
+          />
         </HeroScreen>
       );
     }

@@ -48,7 +48,9 @@ export default function FavoriteList(): ReactElement {
       ListHeaderComponent={
         <View style={(failure !== null || hasStorageError) && styles.banners}>
           <StorageErrorBanner />
-          {failure && <WatchlistStaleBanner failure={failure} />}
+          {failure && (
+            <WatchlistStaleBanner failure={failure} onRetry={refetch} />
+          )}
         </View>
       }
       onViewableItemsChanged={updateVisibleSymbols}
