@@ -56,7 +56,7 @@ static NAME_SUFFIXES: LazyLock<Regex> = LazyLock::new(|| {
 });
 
 /// Issuers whose name is an ordinary word without its legal form.
-const NAMES_WITH_LEGAL_FORM: [&str; 2] = ["News Corp", "Southern Co"];
+const NAMES_WITH_LEGAL_FORM: [&str; 2] = ["News Corp", "Southern Company"];
 
 fn compile_pattern(pattern: &str) -> Regex {
     Regex::new(pattern).expect("name patterns are valid regular expressions")
@@ -195,6 +195,7 @@ mod tests {
             ("The Coca-Cola Company", "Coca-Cola"),
             ("Samsung Electronics Co., Ltd.", "Samsung Electronics"),
             ("ASML Holding N.V.", "ASML"),
+            ("Southern Copper Corporation", "Southern Copper"),
             ("알파벳 Class A", "알파벳"),
             ("소니 그룹(ADR)", "소니"),
         ] {
