@@ -1,8 +1,8 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
-import type {Page} from '@playwright/test';
 import type {CandlesResponse, MacroResponse, Quote} from '../../src/api/types';
 import type {AppDriver} from '../support/AppDriver';
+import {getQuote} from '../support/serverData';
 import {
   defineFullScreenshot,
   defineScreenshot,
@@ -15,10 +15,6 @@ const CASH = {cashAmount: 10_000, cashCurrency: 'USD'} as const;
 async function launchVerdict(app: AppDriver, symbol: string) {
   await app.launch();
   await app.openVerdict(symbol);
-}
-
-async function getQuote(page: Page, symbol: string): Promise<Quote> {
-  return (await page.request.get(`/api/quote/${symbol}`)).json();
 }
 
 /** Also saves the shared PNG itself, as `name`. */
