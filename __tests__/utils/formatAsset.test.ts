@@ -1,5 +1,6 @@
 import {
   getDisplayName,
+  getSentenceName,
   getSecondaryName,
   getTicker,
 } from '../../src/utils/formatAsset';
@@ -29,4 +30,10 @@ test("a coin's ticker has no quote currency", () => {
 
 test("a stock's ticker keeps its share class", () => {
   expect(getTicker(buildAsset({symbol: 'BRK-B'}))).toBe('BRK-B');
+});
+
+test('a sentence uses the ticker in place of a name over 40 characters', () => {
+  const asset = buildAsset({symbol: 'ACME-PB', name: 'A'.repeat(41)});
+
+  expect(getSentenceName(asset, 'en')).toBe('ACME-PB');
 });

@@ -1,5 +1,6 @@
-import type {MoversResponse, QuotesResponse} from '../../src/api/types';
+import type {QuotesResponse} from '../../src/api/types';
 import type {AppDriver} from '../support/AppDriver';
+import {getMovers} from '../support/serverData';
 import {swipeLeft} from '../support/swipeLeft';
 import {defineFullScreenshot, defineScreenshot} from './defineScreenshot';
 
@@ -29,7 +30,7 @@ defineScreenshot('watchlist-content', async ({app}) => {
 defineScreenshot('watchlist-verdict-changed', async ({app}) => {
   await app.launch({favorites: FAVORITES, lastOpenedDecision: 'buy'});
   await app.selectTab('Watchlist');
-  return getRow(app, 'KO').getByText(app.t('decisions.pass'));
+  return getRow(app, '247540').getByText(app.t('decisions.pass'));
 });
 
 defineScreenshot('watchlist-empty', async ({app}) => {
@@ -51,10 +52,8 @@ defineScreenshot('watchlist-error', async ({app, api, page}) => {
 
 defineScreenshot('watchlist-full', async ({app, page}) => {
   const symbols = [];
-  for (const market of ['KOSPI', 'NYSE', 'KOSDAQ']) {
-    const {movers}: MoversResponse = await (
-      await page.request.get(`/api/movers?market=${market}&dir=gainers`)
-    ).json();
+  for (const market of ['KOSPI', 'NYSE', 'KOSDAQ'] as const) {
+    const movers = await getMovers(page, market, 'gainers');
     symbols.push(...movers.map(({symbol}) => symbol));
   }
   await launchWatchlist(app, symbols.slice(0, 50));

@@ -36,7 +36,7 @@ export default function Toast({
     <FadeUp
       role="status"
       style={[styles.toast, {bottom, backgroundColor: colors.inverseSurface}]}>
-      <AppText color="onInverse" numberOfLines={4} style={styles.message}>
+      <AppText color="onInverse" style={styles.message}>
         {message}
       </AppText>
       {action && (

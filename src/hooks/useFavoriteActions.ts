@@ -11,7 +11,7 @@ import {
   useAppDispatch,
   type AddFavoriteOutcome,
 } from '../store';
-import {getDisplayName} from '../utils/formatAsset';
+import {getSentenceName} from '../utils/formatAsset';
 import useLanguage from './useLanguage';
 
 type FavoriteActions = {
@@ -25,7 +25,7 @@ export default function useFavoriteActions(asset: Asset): FavoriteActions {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const {triggerHaptic} = useServices();
-  const name = getDisplayName(asset, useLanguage());
+  const name = getSentenceName(asset, useLanguage());
 
   function showOutcome(outcome: AddFavoriteOutcome): void {
     showToast({

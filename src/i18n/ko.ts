@@ -19,7 +19,7 @@ export const ko: Strings = {
   tabs: {
     Verdict: '진단',
     Movers: '급등락',
-    Watchlist: '관심',
+    Watchlist: '관심종목',
     Settings: '설정',
   },
   markets: {

@@ -20,3 +20,11 @@ export function getTicker(asset: Asset): string {
     ? asset.symbol.replace(/-(?:KRW|USD)$/, '')
     : asset.symbol;
 }
+
+const MAX_SENTENCE_NAME_LENGTH = 40;
+
+/** Returns the display name for use inside a sentence, or the ticker when the name is too long for one. */
+export function getSentenceName(asset: Asset, language: Language): string {
+  const name = getDisplayName(asset, language);
+  return name.length > MAX_SENTENCE_NAME_LENGTH ? getTicker(asset) : name;
+}

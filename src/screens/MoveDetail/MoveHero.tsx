@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Quote} from '../../api/types';
 import AppText from '../../components/AppText';
@@ -11,18 +11,16 @@ import SampleDataBadge from '../../components/SampleDataBadge';
 import Skeleton from '../../components/Skeleton';
 import Sparkline from '../../components/Sparkline';
 import theme from '../../constants/theme';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useLanguage from '../../hooks/useLanguage';
 import {formatPrice, formatPriceChange} from '../../utils/formatNumber';
-
-const SPARKLINE_SHARE_OF_WINDOW = 0.22;
 
 type MoveHeroProps = {quote: Quote};
 
 export default function MoveHero({quote}: MoveHeroProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const sparklineWidth =
-    useWindowDimensions().width * SPARKLINE_SHARE_OF_WINDOW;
+  const sparklineWidth = useIsNarrowWindow() ? 52 : 88;
   const {asset, status, price, prevClose, changePct, recentCloses} = quote;
 
   return (

@@ -21,7 +21,8 @@ import usePositionText from './usePositionText';
 
 /** Widths in points at the default text size. */
 const CEILING_CHARACTER_WIDTH = 15.5;
-const MIN_COLUMN_WIDTH = 104;
+const MIN_CEILING_WIDTH = 124;
+const MIN_ALLOCATION_WIDTH = 104;
 const TOTAL_HORIZONTAL_SPACING = 97;
 
 type EntryFigureProps = {
@@ -71,10 +72,12 @@ export default function EntryPanel({
   const {quote, verdict} = storedVerdict;
   const ceiling = formatTickPrice(verdict.entryCeiling, quote.asset, language);
   const ceilingWidth =
-    Math.max(ceiling.length * CEILING_CHARACTER_WIDTH, MIN_COLUMN_WIDTH) *
+    Math.max(ceiling.length * CEILING_CHARACTER_WIDTH, MIN_CEILING_WIDTH) *
     fontScale;
   const hasColumns =
-    ceilingWidth + MIN_COLUMN_WIDTH * fontScale + TOTAL_HORIZONTAL_SPACING <=
+    ceilingWidth +
+      MIN_ALLOCATION_WIDTH * fontScale +
+      TOTAL_HORIZONTAL_SPACING <=
     width;
 
   return (

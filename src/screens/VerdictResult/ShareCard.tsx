@@ -62,7 +62,7 @@ export default function ShareCard({
               </AppText>
               <PriceLine quote={quote} />
             </View>
-            <Mascot pose={isExpired ? 'idle' : pose} width={150} />
+            <Mascot pose={isExpired ? 'idle' : pose} width={136} />
           </View>
           <ShareFigures asset={quote.asset} verdict={verdict} />
         </View>

@@ -21,7 +21,7 @@ import {
   type DecisionSummary,
 } from '../../services/backtest';
 import type {Decision} from '../../services/verdict';
-import {getDisplayName} from '../../utils/formatAsset';
+import {getSentenceName} from '../../utils/formatAsset';
 import {formatNumber, formatPercent} from '../../utils/formatNumber';
 
 /** Medians closer than this, in percentage points, read as about the same. */
@@ -121,7 +121,9 @@ function TrackRecordContent({quote}: TrackRecordCardProps): ReactElement {
   return (
     <>
       <AppText variant="caption" color="textSecondary">
-        {t('trackRecord.method', {name: getDisplayName(quote.asset, language)})}
+        {t('trackRecord.method', {
+          name: getSentenceName(quote.asset, language),
+        })}
       </AppText>
       <TileRow>
         <Outcome decision="buy" summary={backtest.buy} />

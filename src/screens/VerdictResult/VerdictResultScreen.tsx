@@ -6,7 +6,7 @@ import AssetErrorScreen from '../../components/AssetErrorScreen';
 import HeroScreen from '../../components/HeroScreen';
 import useLanguage from '../../hooks/useLanguage';
 import type {RootScreenProps} from '../../navigation/types';
-import {getDisplayName} from '../../utils/formatAsset';
+import {getSentenceName} from '../../utils/formatAsset';
 import {NoVerdictCards, NoVerdictHero} from './NoVerdict';
 import ShareButton from './ShareButton';
 import VerdictActions from './VerdictActions';
@@ -40,7 +40,7 @@ export default function VerdictResultScreen({
           routeName="VerdictResult"
           failure={state.failure}
           offlineDescription={t('verdict.noSavedVerdict', {
-            name: getDisplayName(asset, language),
+            name: getSentenceName(asset, language),
           })}
           isRetrying={isFetching}
           onRetry={refetch}

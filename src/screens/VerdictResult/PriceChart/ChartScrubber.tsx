@@ -13,7 +13,7 @@ import {formatDateWithYear} from '../../../utils/formatDate';
 import {formatPrice} from '../../../utils/formatNumber';
 import {clampValue} from '../../../utils/math';
 import AnchoredRow from './AnchoredRow';
-import type {ChartLayout} from './chartLayout';
+import {LABEL_HEIGHT, type ChartLayout} from './chartLayout';
 
 const DOT_SIZE = 12;
 /** A sideways drag past this distance scrubs; a vertical one scrolls the screen. */
@@ -62,6 +62,9 @@ export default function ChartScrubber({
         {selectedIndex !== null && point && (
           <>
             <View
+              style={[styles.highLabelMask, {backgroundColor: colors.surface}]}
+            />
+            <View
               style={[
                 styles.cursor,
                 {
@@ -109,6 +112,7 @@ export default function ChartScrubber({
 }
 
 const styles = StyleSheet.create({
+  highLabelMask: {height: LABEL_HEIGHT},
   cursor: {
     position: 'absolute',
     top: 0,
