@@ -21,6 +21,8 @@ use crate::telemetry::build_metrics_server;
 
 /// After SIGTERM, requests in flight get this long. It exceeds the slowest route's deadline.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
+/// Actix writes a larger body to the socket without copying it. Its default exceeds a year of candles.
+const WRITE_BUFFER_BYTE_COUNT: usize = 8 * 1024;
 
 pub struct Application {
     pub address: SocketAddr,
@@ -66,6 +68,7 @@ impl Application {
                 .app_data(timeouts)
                 .configure(configure_routes)
         })
+        .h1_write_buffer_size(WRITE_BUFFER_BYTE_COUNT)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .bind(configuration.bind_address)
         .with_context(|| {
