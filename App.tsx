@@ -17,9 +17,7 @@ import {
 } from './src/contexts/ServicesContext';
 import {ToastProvider} from './src/contexts/ToastContext';
 import AppNavigator from './src/navigation/AppNavigator';
-import {createAppStore} from './src/store';
-
-export const STORAGE_DATABASE_NAME = 'stock-advisor';
+import {createAppStore, STORAGE_DATABASE_NAME} from './src/store';
 
 type AppProps = {services: AppServices};
 

@@ -2,12 +2,11 @@ import type {Page} from '@playwright/test';
 import {
   getStorageKey,
   serializeSlice,
+  STORAGE_DATABASE_NAME,
 } from '../../src/store/persistence/format';
 import type {RootState} from '../../src/store/rootReducer';
 
-const STORAGE_DATABASE_NAME = 'stock-advisor';
-
-export type SeededState = Partial<
+type SeededState = Partial<
   Pick<RootState, 'settings' | 'watchlist' | 'recentSearches'>
 >;
 

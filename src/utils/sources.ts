@@ -1,6 +1,6 @@
 import type {Source} from '../api/types';
 
-export const MAX_SOURCE_COUNT = 8;
+const MAX_SOURCE_COUNT = 8;
 
 export type SourceListRow = {source: Source; citationNumber?: number};
 
@@ -21,7 +21,7 @@ export function mergeSources(
   ].slice(0, MAX_SOURCE_COUNT);
 }
 
-export type SummarySegment = string | Required<SourceListRow>;
+type SummarySegment = string | Required<SourceListRow>;
 
 /** Splits `summary` into text and citations. A marker without a matching source stays text. */
 export function splitCitations(

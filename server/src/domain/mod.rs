@@ -10,6 +10,7 @@ pub mod language;
 pub mod lifetime;
 pub mod macro_data;
 pub mod movers;
+pub mod pattern;
 pub mod price;
 pub mod quote;
 pub mod quote_composition;

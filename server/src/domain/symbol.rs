@@ -8,6 +8,7 @@ use serde::{Deserialize, Serialize};
 
 use super::asset::Currency;
 use super::calendar::Exchange;
+use super::pattern::compile_pattern;
 
 const MAX_ECHOED_CHARACTER_COUNT: usize = 40;
 
@@ -15,7 +16,7 @@ static CANONICAL_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     let krx_code = "[0-9][0-9A-Z]{5}";
     let coin_pair = "[0-9A-Z]{1,15}-(KRW|USD)";
     let us_ticker = "[A-Z][0-9A-Z]{0,9}(-[A-Z]{1,4})?";
-    Regex::new(&format!("^({krx_code}|{coin_pair}|{us_ticker})$")).expect("pattern is valid")
+    compile_pattern(&format!("^({krx_code}|{coin_pair}|{us_ticker})$"))
 });
 
 /// `AAPL`, `BRK-B`, `005930`, `BTC-KRW` or `BTC-USD`.

@@ -14,6 +14,7 @@ import {
   storedVerdictSchema,
 } from './schemas';
 
+export const STORAGE_DATABASE_NAME = 'stock-advisor';
 const STORAGE_VERSION = 1;
 
 /** Slices that the user owns, in the order in which they are written. */

@@ -7,6 +7,8 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
+use crate::domain::pattern::compile_pattern;
+
 pub use aliases::get_aliases;
 pub use english_names::get_english_name;
 
@@ -57,10 +59,6 @@ static NAME_SUFFIXES: LazyLock<Regex> = LazyLock::new(|| {
 
 /// Issuers whose name is an ordinary word without its legal form.
 const NAMES_WITH_LEGAL_FORM: [&str; 2] = ["News Corp", "Southern Company"];
-
-fn compile_pattern(pattern: &str) -> Regex {
-    Regex::new(pattern).expect("name patterns are valid regular expressions")
-}
 
 /// Returns `listed_name` without listing boilerplate and legal form: "Alphabet Class A" for
 /// "Alphabet Inc. Class A Common Stock". The share class and any other security type remain.

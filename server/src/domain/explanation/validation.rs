@@ -7,6 +7,7 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::figures::contains_ungrounded_figure;
 use super::{MoveFacts, contains_order_instruction};
+use crate::domain::pattern::compile_pattern;
 
 const MAX_SUMMARY_CHARACTER_COUNT: usize = 1200;
 
@@ -40,10 +41,6 @@ static URL: LazyLock<Regex> = LazyLock::new(|| {
 });
 static DOMAIN_NAME: LazyLock<Regex> =
     LazyLock::new(|| compile_pattern(r"(?:[A-Za-z0-9-]+\.)+(?:[a-z]{2,}|(?i:com|net|org))"));
-
-fn compile_pattern(pattern: &str) -> Regex {
-    Regex::new(pattern).expect("validation patterns are valid regular expressions")
-}
 
 /// Returns `text` as one paragraph with `[1, 2]` and `[1-2]` written as `[1][2]`, if it passes every check
 /// against `facts`, the data that the model was given.

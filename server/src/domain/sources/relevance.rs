@@ -9,6 +9,7 @@ use crate::domain::asset::Asset;
 use crate::domain::asset_name::{get_aliases, get_short_name};
 use crate::domain::calendar::Exchange;
 use crate::domain::language::Language;
+use crate::domain::pattern::compile_pattern;
 
 /// Particles and nouns that Korean attaches to a name without a space. Any other syllable makes it
 /// another name: 카카오뱅크 is not 카카오.
@@ -18,9 +19,8 @@ const KOREAN_SUFFIXES: &[&str] = &[
     "이어", "랑", "이랑", "나", "발", "측", "주", "주가", "주식",
 ];
 
-static PREFERRED_SHARE_SUFFIX: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"[0-9]?우[A-C]?$").expect("PREFERRED_SHARE_SUFFIX is a valid pattern")
-});
+static PREFERRED_SHARE_SUFFIX: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(r"[0-9]?우[A-C]?$"));
 
 /// Returns the short name of the company or coin behind `asset`, in `language` where it has one.
 pub fn get_issuer_name(asset: &Asset, language: Language) -> &str {

@@ -17,6 +17,7 @@ use crate::clock::Clock;
 use crate::domain::asset::Asset;
 use crate::domain::calendar::Exchange;
 use crate::domain::language::Language;
+use crate::domain::pattern::compile_pattern;
 use crate::domain::sources::{FeedContent, FeedItem, Filing, SourceKind};
 use crate::providers::error::{ProviderError, ProviderResult};
 use crate::providers::upstream::{FetchContext, UpstreamClient, UpstreamOptions};
@@ -24,9 +25,7 @@ use crate::providers::upstream::{FetchContext, UpstreamClient, UpstreamOptions};
 /// The SEC blocks an address for about this long, and each further request prolongs the block.
 const BLOCK_DURATION: TimeDelta = TimeDelta::minutes(10);
 
-static ITEM_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"Item ([0-9]\.[0-9]{2}):").expect("ITEM_NUMBER is a valid pattern")
-});
+static ITEM_NUMBER: LazyLock<Regex> = LazyLock::new(|| compile_pattern(r"Item ([0-9]\.[0-9]{2}):"));
 
 pub struct Edgar {
     client: UpstreamClient,

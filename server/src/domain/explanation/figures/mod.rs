@@ -6,6 +6,7 @@ use std::sync::LazyLock;
 use regex::{Captures, Regex};
 
 use crate::domain::asset::Currency;
+use crate::domain::pattern::compile_pattern;
 
 /// Largest relative error that trailing zeros excuse: "$240" may stand for 243, "$300" not for 257.
 const TRAILING_ZERO_TOLERANCE: f64 = 0.02;
@@ -47,7 +48,7 @@ const DIGITS: &str = r"[0-9]+(?:,[0-9]{3})*(?:\.[0-9]+)?";
 
 static FIGURE_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     let korean_multiplier = "(?:[천백]?[만억조]|[천백])";
-    Regex::new(&format!(
+    compile_pattern(&format!(
         r"(?xi)
         (?:\b(?<qualifier>at|near|around|above|over|more\ than|below|under|less\ than)\ )?
         (?<prefix>[$₩€£¥]|\b(?:usd|krw))?\ ?
@@ -59,27 +60,21 @@ static FIGURE_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
             |dollars?\b|usd\b|달러|cents?\b|센트|won\b|krw\b|원|euros?\b|유로|yen\b|yuan\b|위안))?
         (?:\ ?(?<korean_qualifier>대|넘|이상|미만|이내))?"
     ))
-    .expect("FIGURE_PATTERN is a valid pattern")
 });
 
 static TERM_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(&format!(
+    compile_pattern(&format!(
         r"(?<digits>{DIGITS})[ -]?(?<multiplier>[천백]?[만억조]|[천백]|[a-zA-Z]+)?"
     ))
-    .expect("TERM_PATTERN is a valid pattern")
 });
 
-static PERCENT_RANGE: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(&format!(r"({DIGITS})(?:[-–~]| to )({DIGITS}%)"))
-        .expect("PERCENT_RANGE is a valid pattern")
-});
+static PERCENT_RANGE: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(&format!(r"({DIGITS})(?:[-–~]| to )({DIGITS}%)")));
 
 const NUMBER_WORDS: &str = "zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen|twenty";
 
-static SPELLED_PERCENTAGE: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(&format!(r"(?i)\b({NUMBER_WORDS}) per ?cent"))
-        .expect("SPELLED_PERCENTAGE is a valid pattern")
-});
+static SPELLED_PERCENTAGE: LazyLock<Regex> =
+    LazyLock::new(|| compile_pattern(&format!(r"(?i)\b({NUMBER_WORDS}) per ?cent")));
 
 /// Returns whether `summary` states a price or percentage that `input_text` does not support.
 /// Counts, years and citations need no support.

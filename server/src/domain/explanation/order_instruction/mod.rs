@@ -10,6 +10,8 @@ mod korean;
 use regex::Regex;
 use unicode_normalization::UnicodeNormalization;
 
+use crate::domain::pattern::compile_pattern;
+
 /// Returns whether `text` holds an order instruction in English or Korean.
 pub fn contains_order_instruction(text: &str) -> bool {
     let normalized_text = text
@@ -23,8 +25,7 @@ pub fn contains_order_instruction(text: &str) -> bool {
 
 /// `\w` is narrowed to ASCII, since repeating the Unicode class exceeds the regex size limit.
 fn compile_alternatives(patterns: &[&str]) -> Regex {
-    Regex::new(&patterns.join("|").replace(r"\w", "[[:word:]]"))
-        .expect("order instruction patterns are valid")
+    compile_pattern(&patterns.join("|").replace(r"\w", "[[:word:]]"))
 }
 
 #[cfg(test)]

@@ -10,6 +10,7 @@ use super::symbols::{parse_exchange_code, parse_symbol};
 use crate::domain::asset::{Asset, DirectoryEntry, Market};
 use crate::domain::asset_name::{clean_display_name, get_english_name};
 use crate::domain::calendar::Exchange;
+use crate::domain::pattern::compile_pattern;
 use crate::domain::quote::{MarketPhase, ProviderQuote};
 use crate::domain::statistics::calculate_change_pct;
 use crate::domain::symbol::Symbol;
@@ -19,11 +20,12 @@ const MAX_CHANGE_PCT_ROUNDING_ERROR: f64 = 0.05;
 
 /// US rights, warrants, units and notes have `stockEndType: "stock"`, so their name or ticker must tell.
 static NON_SHARE_NAME_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"\s(Rights?|Warrants?|Units?|Notes?|Debentures?|ETF|ETN)\b|워런트|신주인수권|채권")
-        .expect("pattern is valid")
+    compile_pattern(
+        r"\s(Rights?|Warrants?|Units?|Notes?|Debentures?|ETF|ETN)\b|워런트|신주인수권|채권",
+    )
 });
 static NON_SHARE_TICKER_PATTERN: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new("^[A-Z]{4}[RUW]$|[ .](RT|WS|WT|UN?)$").expect("pattern is valid"));
+    LazyLock::new(|| compile_pattern("^[A-Z]{4}[RUW]$|[ .](RT|WS|WT|UN?)$"));
 
 #[derive(Debug, Deserialize)]
 #[serde(rename_all = "camelCase")]
