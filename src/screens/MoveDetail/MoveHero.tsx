@@ -11,7 +11,6 @@ import SampleDataBadge from '../../components/SampleDataBadge';
 import Skeleton from '../../components/Skeleton';
 import Sparkline from '../../components/Sparkline';
 import theme from '../../constants/theme';
-import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useLanguage from '../../hooks/useLanguage';
 import {formatPrice, formatPriceChange} from '../../utils/formatNumber';
 
@@ -20,7 +19,6 @@ type MoveHeroProps = {quote: Quote};
 export default function MoveHero({quote}: MoveHeroProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const sparklineWidth = useIsNarrowWindow() ? 52 : 88;
   const {asset, status, price, prevClose, changePct, recentCloses} = quote;
 
   return (
@@ -39,12 +37,14 @@ export default function MoveHero({quote}: MoveHeroProps): ReactElement {
           </AppText>
         )}
         {status === 'active' && recentCloses && recentCloses.length > 1 && (
-          <Sparkline
-            closes={recentCloses}
-            width={sparklineWidth}
-            height={48}
-            color={getChangeColor(changePct, 'header')}
-          />
+          <View style={styles.sparkline}>
+            <Sparkline
+              closes={recentCloses}
+              width={88}
+              height={48}
+              color={getChangeColor(changePct, 'header')}
+            />
+          </View>
         )}
       </View>
       <View style={styles.priceRow}>
@@ -78,12 +78,12 @@ export function MoveHeroSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   hero: {gap: theme.spacing.xs, paddingTop: theme.spacing.xs},
   changeRow: {
-    flexWrap: 'wrap',
-    columnGap: theme.spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: theme.spacing.sm,
   },
+  // Beside a very large change, the oldest days are cut off.
+  sparkline: {flex: 1, alignItems: 'flex-end', overflow: 'hidden'},
   timeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
